@@ -1,0 +1,73 @@
+// Without this, jest-expo replaces `fetch` with a stub.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+const UNTRANSPILED_PACKAGE_PREFIXES = [
+  '@expo',
+  '@firebase',
+  '@react-native',
+  '@shopify/flash-list',
+  'cheap-ruler',
+  'd3-',
+  'expo',
+  'firebase/',
+  'internmap',
+  'polylabel',
+  'react-native',
+  'standard-navigation',
+  'tinyqueue',
+];
+
+const sharedOptions = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/build/'],
+  testPathIgnorePatterns: ['/node_modules/', '\\.emulator\\.test\\.ts$'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNTRANSPILED_PACKAGE_PREFIXES.join('|')})`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+const nodeOptions = {
+  ...sharedOptions,
+  testEnvironment: 'node',
+  transform: { '\\.[jt]s$': ['babel-jest', { caller: { platform: 'web', isServer: true } }] },
+  transformIgnorePatterns: [...sharedOptions.transformIgnorePatterns, '/node_modules/@?firebase/'],
+};
+
+function createPhoneProject(platform, directories) {
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: [`<rootDir>/{${directories.join(',')}}/**/*.test.{ts,tsx}`],
+    transform: { '\\.mjs$': 'babel-jest' },
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+  };
+}
+
+const PLATFORM_DEPENDENT_DIRECTORIES = ['components', 'services/device', 'tests/screens'];
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...nodeOptions,
+      displayName: 'node',
+      testMatch: ['<rootDir>/{admin,dev,domain,functions,scripts}/**/*.test.ts'],
+    },
+    createPhoneProject('ios', [
+      ...PLATFORM_DEPENDENT_DIRECTORIES,
+      'hooks',
+      'locales',
+      'services',
+      'store',
+    ]),
+    createPhoneProject('android', PLATFORM_DEPENDENT_DIRECTORIES),
+    {
+      ...nodeOptions,
+      displayName: 'backend',
+      testMatch: ['<rootDir>/**/*.emulator.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/'],
+    },
+  ],
+};
