@@ -1,0 +1,23 @@
+/** Names of the top-level Firestore collections that more than one program uses. */
+export const COLLECTIONS = {
+  users: 'users',
+  deletionRequests: 'deletionRequests',
+  surveySchedules: 'surveySchedules',
+  /** By section hash: `{ json }`. */
+  contentSections: 'contentSections',
+  /** By image URL: `{ bytes }`. */
+  contentImages: 'contentImages',
+} as const;
+
+/** Names of the collections under `users/{userId}`. */
+export const USER_COLLECTIONS = {
+  trips: 'trips',
+  catches: 'catches',
+  photos: 'photos',
+  licences: 'licences',
+  surveyAssignments: 'surveyAssignments',
+  reminders: 'reminders',
+  researchRecords: 'researchRecords',
+} as const;
+
+export const CONTENT_MANIFEST_PATH = 'contentManifests/current';

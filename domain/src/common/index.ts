@@ -1,0 +1,4 @@
+export * from './dates';
+export * from './geometry';
+export * from './seasons';
+export * from './text';

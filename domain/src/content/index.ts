@@ -1,0 +1,3 @@
+export * from './lookup';
+export * from './schemas';
+export * from './sections';

@@ -1,0 +1,16 @@
+import { addDays, type IsoDate } from '../common';
+import { isTripUnderWay, type TripDocument } from '../logbook';
+
+export const GUIDE_LOG_DUE_DAY_COUNT = 7;
+
+export type GuideStatus = TripDocument['guideStatus'];
+
+export function getGuideDueDate(tripDate: IsoDate): IsoDate {
+  return addDays(tripDate, GUIDE_LOG_DUE_DAY_COUNT);
+}
+
+/** Returns the status to show: a stored `draft` is `due` once the trip is no longer under way. */
+export function getGuideStatus(trip: TripDocument, today: IsoDate): GuideStatus {
+  if (trip.guideStatus === 'submitted' || trip.guideStatus === 'failed') return trip.guideStatus;
+  return isTripUnderWay(trip, today) ? 'draft' : 'due';
+}

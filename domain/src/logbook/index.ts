@@ -1,0 +1,4 @@
+export * from './catches';
+export * from './research';
+export * from './schemas';
+export * from './trips';
