@@ -1,5 +1,6 @@
 export * from './account';
 export * from './api';
+export * from './areas';
 export * from './common';
 export * from './content';
 export * from './guide';

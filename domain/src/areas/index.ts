@@ -1,0 +1,5 @@
+export * from './compass';
+export * from './detection';
+export * from './places';
+export * from './projection';
+export * from './search';

@@ -1,0 +1,58 @@
+import { bbox } from '@turf/bbox';
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import CheapRuler from 'cheap-ruler';
+import { minBy } from 'es-toolkit/array';
+
+import type { PolygonGeometry, Position } from '../common';
+import { memoizeByIdentity } from '../common/memoize';
+
+type Point = [lon: number, lat: number];
+
+export interface Proximity {
+  isInside: boolean;
+  /** The distance to the nearest edge; 0 when `isInside`. */
+  distanceKm: number;
+  /** The bearing to the nearest edge, clockwise from north; 0 when `isInside`. */
+  bearingDegrees: number;
+}
+
+const getBoundingBox = memoizeByIdentity((polygon: PolygonGeometry) => bbox(polygon));
+
+export function containsPosition(polygon: PolygonGeometry, { lat, lon }: Position): boolean {
+  const [west, south, east, north] = getBoundingBox(polygon);
+  const isInBoundingBox = west <= lon && lon <= east && south <= lat && lat <= north;
+  return isInBoundingBox && booleanPointInPolygon([lon, lat], polygon);
+}
+
+function getRings(polygon: PolygonGeometry): Point[][] {
+  const rings = polygon.type === 'Polygon' ? polygon.coordinates : polygon.coordinates.flat();
+  return rings as Point[][];
+}
+
+/** Measures to the nearest of `polygons`. Returns `undefined` when none is within `radiusKm`. */
+export function measureProximity(
+  polygons: PolygonGeometry[],
+  position: Position,
+  radiusKm: number,
+): Proximity | undefined {
+  if (polygons.some((polygon) => containsPosition(polygon, position))) {
+    return { isInside: true, distanceKm: 0, bearingDegrees: 0 };
+  }
+  const ruler = new CheapRuler(position.lat);
+  const origin: Point = [position.lon, position.lat];
+  const [minLon, minLat, maxLon, maxLat] = ruler.bufferPoint(origin, radiusKm);
+  const edgeProximities = polygons
+    .filter((polygon) => {
+      const [west, south, east, north] = getBoundingBox(polygon);
+      return west <= maxLon && minLon <= east && south <= maxLat && minLat <= north;
+    })
+    .flatMap(getRings)
+    .map((ring) => ruler.pointOnLine(ring, origin).point)
+    .map((point) => ({
+      isInside: false,
+      distanceKm: ruler.distance(origin, point),
+      bearingDegrees: ruler.bearing(origin, point),
+    }))
+    .filter(({ distanceKm }) => distanceKm <= radiusKm);
+  return minBy(edgeProximities, ({ distanceKm }) => distanceKm);
+}
