@@ -2,6 +2,7 @@ import { bbox } from '@turf/bbox';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import CheapRuler from 'cheap-ruler';
 import { minBy } from 'es-toolkit/array';
+import type { BBox } from 'geojson';
 
 import type { PolygonGeometry, Position } from '../common';
 import { memoizeByIdentity } from '../common/memoize';
@@ -16,7 +17,12 @@ export interface Proximity {
   bearingDegrees: number;
 }
 
-const getBoundingBox = memoizeByIdentity((polygon: PolygonGeometry) => bbox(polygon));
+export const getBoundingBox = memoizeByIdentity((polygon: PolygonGeometry) => bbox(polygon));
+
+export function doBoxesOverlap([west, south, east, north]: BBox, other: BBox): boolean {
+  const [otherWest, otherSouth, otherEast, otherNorth] = other;
+  return west <= otherEast && otherWest <= east && south <= otherNorth && otherSouth <= north;
+}
 
 export function containsPosition(polygon: PolygonGeometry, { lat, lon }: Position): boolean {
   const [west, south, east, north] = getBoundingBox(polygon);
@@ -40,12 +46,9 @@ export function measureProximity(
   }
   const ruler = new CheapRuler(position.lat);
   const origin: Point = [position.lon, position.lat];
-  const [minLon, minLat, maxLon, maxLat] = ruler.bufferPoint(origin, radiusKm);
+  const searchBox = ruler.bufferPoint(origin, radiusKm);
   const edgeProximities = polygons
-    .filter((polygon) => {
-      const [west, south, east, north] = getBoundingBox(polygon);
-      return west <= maxLon && minLon <= east && south <= maxLat && minLat <= north;
-    })
+    .filter((polygon) => doBoxesOverlap(getBoundingBox(polygon), searchBox))
     .flatMap(getRings)
     .map((ring) => ruler.pointOnLine(ring, origin).point)
     .map((point) => ({

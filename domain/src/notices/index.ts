@@ -1,0 +1,3 @@
+export * from './evaluateCatch';
+export * from './origin';
+export * from './types';

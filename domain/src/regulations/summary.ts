@@ -1,0 +1,49 @@
+import { findClosures, getCombinedCoverage } from '../closures';
+import type { Closure, Content } from '../content';
+import type { FishingLocation } from '../logbook';
+import type { RegulationQuery } from './lookup';
+import { getSpeciesStatus, listSubareaRules, type SpeciesStatus } from './status';
+
+export type SpeciesSummaryType =
+  'open' | 'nonRetention' | 'closed' | 'closedInParts' | 'contaminated' | 'varies' | 'noRule';
+
+export interface SpeciesSummary {
+  type: SpeciesSummaryType;
+  /** The status by regulations alone, which can be `open` under a closure. */
+  status: SpeciesStatus;
+  /** The species' active closures and contamination areas in all or part of the location. */
+  closures: Closure[];
+}
+
+function getSummaryType(
+  content: Content,
+  query: RegulationQuery,
+  status: SpeciesStatus,
+  closures: Closure[],
+): SpeciesSummaryType {
+  const isCoveredBy = (candidates: Closure[], location: FishingLocation): boolean =>
+    getCombinedCoverage(content, candidates, location).coverage === 'covered';
+
+  const contaminationAreas = closures.filter(({ type }) => type === 'contamination');
+  if (isCoveredBy(contaminationAreas, query)) return 'contaminated';
+  if (status.type === 'outOfSeason') return 'closed';
+
+  const isClosedEverywhere = listSubareaRules(content, query).every(
+    ({ subareaId, rule }) =>
+      rule.type === 'closed' ||
+      rule.type === 'outOfSeason' ||
+      isCoveredBy(closures, { areaId: query.areaId, subareaId }),
+  );
+  if (isClosedEverywhere) return 'closed';
+  // `closedInParts` implies that the rest is open, so it replaces no other status.
+  return status.type === 'open' && closures.length > 0 ? 'closedInParts' : status.type;
+}
+
+/** Combines regulations with closures. `open` means open in every part of the location. */
+export function getSpeciesSummary(content: Content, query: RegulationQuery): SpeciesSummary {
+  const status = getSpeciesStatus(content, query);
+  const closures = findClosures(content, query).current.filter(({ speciesIds }) =>
+    speciesIds.includes(query.speciesId),
+  );
+  return { type: getSummaryType(content, query, status, closures), status, closures };
+}
