@@ -1,5 +1,5 @@
 import type { Season } from '../common';
-import type { AggregateLimit, Closure } from '../content';
+import type { Closure } from '../content';
 
 interface RuleNotice {
   /** Where the notice holds, when the subarea is unknown and its rules differ; otherwise empty. */
