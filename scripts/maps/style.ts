@@ -1,0 +1,20 @@
+/** Width of every map in points. All lengths in the renderer are in points unless named otherwise. */
+export const MAP_WIDTH = 450;
+
+export const COLORS = {
+  water: '#081525',
+  land: '#1B2C46',
+  coastline: '#3D5678',
+  areaFill: '#0A343F',
+  areaBoundary: '#00D4AA',
+  subareaLine: '#2C9088',
+  neighbourBoundary: '#2A4260',
+  subareaText: '#8FE3D2',
+  neighbourText: '#7A9BB5',
+  waterText: '#7FA9C6',
+  primaryText: '#EFF6FF',
+  secondaryText: '#C6D6E6',
+  landText: '#9DB7CC',
+  thumbnailLand: '#263B5A',
+  thumbnailAreaFill: '#08786F',
+} as const;
