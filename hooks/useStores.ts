@@ -1,0 +1,40 @@
+import { createContext, use } from 'react';
+import { useStore, type StoreApi } from 'zustand';
+
+import type { Services } from '@/services/services';
+import type { AppState } from '@/store/appStore';
+import type { DeviceStates, UserStates } from '@/store/stores';
+
+export const AppStoreContext = createContext<StoreApi<AppState> | undefined>(undefined);
+
+export function useAppStore<Selection>(selector: (state: AppState) => Selection): Selection {
+  const store = use(AppStoreContext);
+  if (!store) throw new Error('useAppStore was called outside AppStoreContext');
+  return useStore(store, selector);
+}
+
+export function useServices(): Services {
+  return useAppStore((state) => state.services);
+}
+
+export function useIsSignedIn(): boolean {
+  return useAppStore((state) => state.userGroup !== undefined);
+}
+
+export function useDeviceStore<Name extends keyof DeviceStates, Selection>(
+  name: Name,
+  selector: (state: DeviceStates[Name]) => Selection,
+): Selection {
+  const stores = useAppStore((state) => state.deviceGroup.stores);
+  return useStore<StoreApi<DeviceStates[Name]>, Selection>(stores[name], selector);
+}
+
+/** Only for components that are mounted while signed in, such as those inside `RequireAccount`. */
+export function useUserStore<Name extends keyof UserStates, Selection>(
+  name: Name,
+  selector: (state: UserStates[Name]) => Selection,
+): Selection {
+  const stores = useAppStore((state) => state.userGroup?.stores);
+  if (!stores) throw new Error(`useUserStore("${name}") was called while signed out`);
+  return useStore<StoreApi<UserStates[Name]>, Selection>(stores[name], selector);
+}

@@ -1,0 +1,19 @@
+import type { ComponentType } from 'react';
+
+import type { Backend } from './backend/backend';
+import type { DateTimePickerProps } from './device/dateTimePicker';
+import type { FileStore } from './device/fileStore';
+import type { PositionReader } from './device/position';
+
+/** The parts of the phone that have a second implementation. */
+export interface DeviceServices {
+  fileStore: FileStore;
+  readPosition: PositionReader;
+  openSettings: () => Promise<void>;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}
+
+/** Everything that an entry point hands to the app. */
+export interface Services extends DeviceServices {
+  backend: Backend;
+}

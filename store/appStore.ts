@@ -1,0 +1,123 @@
+import { userSchema, type CallableRequest, type User } from '@saltchuck/domain';
+import { createStore, type StoreApi } from 'zustand';
+
+import { createAccountBackend } from '@/services/backend/accountBackend';
+import { getFailureReason } from '@/services/backend/backendError';
+import type { Services } from '@/services/services';
+
+import { deduplicateCalls } from './deduplicateCalls';
+import { openStoreGroup, type StoreGroup } from './storeGroup';
+import { createDeviceStores, createUserStores, type DeviceStates, type UserStates } from './stores';
+
+/** The signed-in user. Launch reads this and never waits for Firebase Auth. */
+const SESSION_KEY = 'session';
+
+export interface AppState {
+  services: Services;
+  deviceGroup: StoreGroup<DeviceStates>;
+  /** Absent while signed out. */
+  userGroup?: StoreGroup<UserStates>;
+  /** True from an account's erasure until the user continues; nothing is stored meanwhile. */
+  isErased: boolean;
+  refreshStores: () => Promise<void>;
+  dismissWelcome: () => Promise<void>;
+  requestSignInCode: (email: string) => Promise<void>;
+  signIn: (request: CallableRequest<'verifySignInCode'>) => Promise<void>;
+  /** Removes the account's data from the phone, unless some of it is not on the server. */
+  signOut: () => Promise<void>;
+  /** Erases the phone's data only after the server has recorded the request. */
+  deleteAccount: () => Promise<void>;
+}
+
+/** Creates the store that owns all others, and loads them from the device's storage. */
+export async function loadAppStore(services: Services): Promise<StoreApi<AppState>> {
+  const { backend } = services;
+
+  function openDeviceGroup(): Promise<StoreGroup<DeviceStates>> {
+    return openStoreGroup('device', services, createDeviceStores);
+  }
+
+  function openUserGroup(user: User): Promise<StoreGroup<UserStates>> {
+    return openStoreGroup(`users/${user.id}`, services, (context) => {
+      const onAccountDeleted = (): void => void eraseLocalData();
+      const accountBackend = createAccountBackend(backend, {
+        signal: context.signal,
+        onAccountDeleted,
+      });
+      const userContext = { ...context, services: { ...services, backend: accountBackend } };
+      return createUserStores(userContext, user, store.getState().deviceGroup.stores);
+    });
+  }
+
+  async function closeUserGroup(): Promise<void> {
+    const { deviceGroup, userGroup } = store.getState();
+    if (!userGroup) return;
+    await deviceGroup.scope.storage.removeValues([SESSION_KEY]);
+    store.setState({ userGroup: undefined });
+    await userGroup.close();
+    if (!(await userGroup.hasLocalOnlyData())) await userGroup.scope.erase();
+  }
+
+  // The session is erased after the account's data, so that an interrupted erasure runs again.
+  const eraseLocalData = deduplicateCalls(async () => {
+    const { deviceGroup, userGroup } = store.getState();
+    for (const group of [userGroup, deviceGroup]) {
+      await group?.close();
+      await group?.scope.erase();
+    }
+    await backend.signOut();
+    store.setState({ deviceGroup: await openDeviceGroup(), userGroup: undefined, isErased: true });
+  });
+
+  async function refreshStores(): Promise<void> {
+    const { deviceGroup, userGroup, isErased } = store.getState();
+    if (!isErased) await Promise.all([deviceGroup.refresh(), userGroup?.refresh()]);
+  }
+
+  async function dismissWelcome(): Promise<void> {
+    store.setState({ isErased: false });
+    void refreshStores();
+    const { updatePreferences } = store.getState().deviceGroup.stores.preferences.getState();
+    await updatePreferences({ hasDismissedWelcome: true });
+  }
+
+  const deviceGroup = await openDeviceGroup();
+  const store: StoreApi<AppState> = createStore<AppState>((set, get) => ({
+    services,
+    deviceGroup,
+    isErased: false,
+    refreshStores,
+    dismissWelcome,
+
+    async requestSignInCode(email) {
+      await backend.callFunction('requestSignInCode', { email });
+    },
+
+    async signIn(request) {
+      const { customToken, user } = await backend.callFunction('verifySignInCode', request);
+      if (get().userGroup?.stores.account.getState().user.id !== user.id) await closeUserGroup();
+      await backend.signIn(customToken);
+      await get().deviceGroup.scope.storage.writeValue(SESSION_KEY, user);
+      set({ userGroup: get().userGroup ?? (await openUserGroup(user)) });
+      await dismissWelcome();
+    },
+
+    async signOut() {
+      await closeUserGroup();
+      await backend.signOut();
+    },
+
+    async deleteAccount() {
+      try {
+        await backend.callFunction('requestAccountDeletion', {});
+      } catch (error) {
+        if (getFailureReason(error) !== 'accountDeleted') throw error;
+      }
+      await eraseLocalData();
+    },
+  }));
+
+  const user = await deviceGroup.scope.storage.readValue(SESSION_KEY, userSchema);
+  if (user) store.setState({ userGroup: await openUserGroup(user) });
+  return store;
+}

@@ -1,0 +1,47 @@
+import type { StoreApi } from 'zustand';
+
+import type { Services } from '@/services/services';
+import { openStorageScope, type StorageScope } from '@/services/storage/storageScope';
+
+import type { StoreContext, StoreLifecycle } from './storeContext';
+import type { Stores } from './stores';
+
+/** The stores that share one storage scope, and are loaded and closed together. */
+export interface StoreGroup<States> {
+  stores: Stores<States>;
+  scope: StorageScope;
+  refresh(): Promise<void>;
+  /** Returns true when the scope holds something that the server does not. */
+  hasLocalOnlyData(): Promise<boolean>;
+  close(): Promise<void>;
+}
+
+export async function openStoreGroup<States>(
+  scopeName: string,
+  services: Services,
+  createStores: (context: StoreContext) => Stores<States>,
+): Promise<StoreGroup<States>> {
+  const scope = openStorageScope(scopeName, services.fileStore);
+  const { storage, files, signal } = scope;
+  const stores = createStores({ services, storage, files, signal });
+  const getStates = (): StoreLifecycle[] =>
+    Object.values(stores).map((store) => (store as StoreApi<StoreLifecycle>).getState());
+
+  await Promise.all(getStates().map((state) => state.load?.()));
+
+  return {
+    stores,
+    scope,
+    async refresh() {
+      await Promise.all(getStates().map((state) => state.refresh?.()));
+    },
+    async hasLocalOnlyData() {
+      const unreadableKeys = await storage.listUnreadableKeys();
+      return unreadableKeys.length > 0 || getStates().some((state) => state.hasUnsyncedChanges?.());
+    },
+    async close() {
+      await scope.close();
+      await Promise.all(getStates().map((state) => state.dispose?.()));
+    },
+  };
+}

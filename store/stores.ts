@@ -1,0 +1,51 @@
+import type { User } from '@saltchuck/domain';
+import type { StoreApi } from 'zustand';
+
+import { createAccountStore, type AccountState } from './accountStore';
+import { createClockStore, type ClockState } from './clockStore';
+import { createContentStore, type ContentState } from './contentStore';
+import { createImageStore, type ImageState } from './imageStore';
+import { createLocationStore, type LocationState } from './locationStore';
+import { createPreferencesStore, type PreferencesState } from './preferencesStore';
+import type { StoreContext } from './storeContext';
+import { createToastStore, type ToastState } from './toastStore';
+
+/** The states that exist with or without an account. */
+export interface DeviceStates {
+  clock: ClockState;
+  content: ContentState;
+  images: ImageState;
+  location: LocationState;
+  preferences: PreferencesState;
+  toast: ToastState;
+}
+
+/** The states that exist from sign-in to sign-out. */
+export interface UserStates {
+  account: AccountState;
+}
+
+export type Stores<States> = { [Name in keyof States]: StoreApi<States[Name]> };
+
+export function createDeviceStores(context: StoreContext): Stores<DeviceStates> {
+  const images = createImageStore(context);
+  return {
+    clock: createClockStore(),
+    content: createContentStore(context, images),
+    images,
+    location: createLocationStore(context),
+    preferences: createPreferencesStore(context),
+    toast: createToastStore(),
+  };
+}
+
+export function createUserStores(
+  context: StoreContext,
+  user: User,
+  _deviceStores: Stores<DeviceStates>,
+): Stores<UserStates> {
+  const account = createAccountStore(context, user);
+  return {
+    account,
+  };
+}
