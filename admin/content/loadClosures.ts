@@ -6,12 +6,12 @@ import { createEnumCell, createOptionalCell, requiredTextCell } from '../input/c
 import { dateCell } from '../input/dateCell';
 import type { CsvRow } from '../input/readCsvFile';
 import { readJsonFile } from '../input/readFile';
-import { reportDuplicates } from '../input/reportDuplicates';
+import { reportDuplicates, reportReversedDates } from '../input/rowChecks';
 import { createAreasCell } from './areasCell';
 import { computeHash } from './computeHash';
 import type { ContentFiles } from './ContentFiles';
 import { closureGeometryFileSchema, type NamedPolygon } from './geoJson';
-import { createPolygonLocator, type PolygonLocator } from './locatePolygon';
+import { locatePolygon } from './locatePolygon';
 import { createSpeciesCell } from './speciesCell';
 
 function createRowSchema(areas: Area[], species: Species[]) {
@@ -55,14 +55,14 @@ function readPolygons(files: ContentFiles, { values, reportError }: ClosureRow):
 function listPolygonExtents(
   { values, reportError }: ClosureRow,
   polygons: NamedPolygon[],
-  locatePolygon: PolygonLocator,
+  areas: Area[],
 ): ClosureExtent[] {
   const extents = polygons.flatMap((feature) => {
     const { name = values.name, polygon } = feature;
     // A hash, unlike an index, survives the insertion of another feature.
     const id =
       polygons.length === 1 ? values.id : `${values.id}-${computeHash(JSON.stringify(feature))}`;
-    const selections = locatePolygon(polygon);
+    const selections = locatePolygon(polygon, areas);
     if (selections.length === 0)
       reportError('geometry_file', `Polygon "${name}" is outside every area.`);
     return selections.map((selection) => ({ id, name, ...selection, polygon }));
@@ -81,16 +81,15 @@ function listPolygonExtents(
 export function loadClosures(files: ContentFiles, areas: Area[], species: Species[]): Closure[] {
   const rows = files.readCsv('closures.csv', createRowSchema(areas, species));
   reportDuplicates(rows, ['id']);
-  const locatePolygon = createPolygonLocator(areas);
 
   const closures = rows.flatMap((row) => {
     const { type, category = 'other', species: speciesIds, start, end, description } = row.values;
     const extents =
       row.values.geometry_file === ''
         ? listAreaExtents(row)
-        : listPolygonExtents(row, readPolygons(files, row), locatePolygon);
+        : listPolygonExtents(row, readPolygons(files, row), areas);
 
-    if (end && end < start) row.reportError('end', `Date is before start (${start}).`);
+    reportReversedDates(row, 'start', 'end');
     if (extents.some(({ name }) => name === '')) {
       row.reportError('name', 'A value is required unless every polygon has a name property.');
     }

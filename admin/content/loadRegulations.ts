@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { createEnumCell, createOptionalCell, numberCell } from '../input/cells';
 import { dateCell } from '../input/dateCell';
 import type { CsvRow } from '../input/readCsvFile';
+import { reportReversedDates } from '../input/rowChecks';
 import { createAreasCell } from './areasCell';
 import type { ContentFiles } from './ContentFiles';
 import { findOverlaps } from './findOverlaps';
@@ -30,7 +31,8 @@ function createRowSchema(areas: Area[], species: Species[]) {
 }
 type RegulationRow = CsvRow<z.output<ReturnType<typeof createRowSchema>>>;
 
-function validateRow({ values, reportError }: RegulationRow): void {
+function validateRow(row: RegulationRow): void {
+  const { values, reportError } = row;
   for (const column of ['daily_limit', 'possession_limit'] as const) {
     if (values.status === 'open' && values[column] === undefined) {
       reportError(column, 'A limit is required when status is open.');
@@ -47,9 +49,7 @@ function validateRow({ values, reportError }: RegulationRow): void {
   if ((values.min_size_cm ?? 0) > (values.max_size_cm ?? Infinity)) {
     reportError('min_size_cm', `Value is greater than max_size_cm (${values.max_size_cm}).`);
   }
-  if (values.open_from && values.open_to && values.open_to < values.open_from) {
-    reportError('open_to', `Date is before open_from (${values.open_from}).`);
-  }
+  reportReversedDates(row, 'open_from', 'open_to');
 }
 
 /** Returns one regulation for each species and area of the row. */

@@ -1,3 +1,5 @@
+import type { IsoDate } from '@saltchuck/domain';
+
 import type { CsvRow } from './readCsvFile';
 
 /** Reports each row whose `keyColumns` equal those of an earlier row, ignoring letter case. */
@@ -17,5 +19,23 @@ export function reportDuplicates<Values>(
         `Duplicate of row ${firstRowNumber}, which has the same ${keyColumns.join(' and ')}.`,
       );
     }
+  }
+}
+
+export function reportReversedDates<Column extends string>(
+  {
+    values,
+    reportError,
+  }: {
+    values: { [Key in NoInfer<Column>]?: IsoDate };
+    reportError: (column: NoInfer<Column>, message: string) => void;
+  },
+  startColumn: Column,
+  endColumn: Column,
+): void {
+  const startDate = values[startColumn];
+  const endDate = values[endColumn];
+  if (startDate && endDate && endDate < startDate) {
+    reportError(endColumn, `Date is before ${startColumn} (${startDate}).`);
   }
 }
