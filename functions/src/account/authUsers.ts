@@ -1,0 +1,13 @@
+import { auth } from '../common/firebase';
+
+export async function findAuthUserId(email: string): Promise<string | undefined> {
+  const { users } = await auth.getUsers([{ email }]);
+  return users[0]?.uid;
+}
+
+/** Succeeds when the Auth user is already deleted. */
+export async function deleteAuthUser(userId: string): Promise<void> {
+  await auth.deleteUser(userId).catch((error: { code?: string }) => {
+    if (error.code !== 'auth/user-not-found') throw error;
+  });
+}

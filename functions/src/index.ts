@@ -1,0 +1,17 @@
+export { eraseDeletedAccounts } from './account/eraseDeletedAccounts';
+export { getAccount } from './account/getAccount';
+export { requestAccountDeletion } from './account/requestAccountDeletion';
+export { deleteExpiredDocuments } from './common/deleteExpiredDocuments';
+export { getContent } from './content/getContent';
+export { getContentImage } from './content/getContentImage';
+export { submitGuideLog } from './guide/submitGuideLog';
+export { verifyGuideCertificate } from './guide/verifyGuideCertificate';
+export { linkLicence } from './licence/linkLicence';
+export { refreshLicence } from './licence/refreshLicence';
+export { unlinkLicence } from './licence/unlinkLicence';
+export { shareResearchRecord } from './research/shareResearchRecord';
+export { requestSignInCode } from './signIn/requestSignInCode';
+export { verifySignInCode } from './signIn/verifySignInCode';
+export { advanceSurveyStates } from './survey/advanceSurveyStates';
+export { submitSurvey } from './survey/submitSurvey';
+export { getWeather } from './weather/getWeather';
