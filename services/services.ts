@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 
 import type { Backend } from './backend/backend';
+import type { LogbookRemote } from './backend/logbookRemote';
+import type { MediaStore } from './backend/mediaStore';
 import type { DateTimePickerProps } from './device/dateTimePicker';
 import type { FileStore } from './device/fileStore';
 import type { PositionReader } from './device/position';
@@ -16,4 +18,6 @@ export interface DeviceServices {
 /** Everything that an entry point hands to the app. */
 export interface Services extends DeviceServices {
   backend: Backend;
+  logbookRemote: LogbookRemote;
+  mediaStore: MediaStore;
 }

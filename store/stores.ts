@@ -6,6 +6,7 @@ import { createClockStore, type ClockState } from './clockStore';
 import { createContentStore, type ContentState } from './contentStore';
 import { createImageStore, type ImageState } from './imageStore';
 import { createLocationStore, type LocationState } from './locationStore';
+import { createLogbookStore, type LogbookState } from './logbookStore';
 import { createPreferencesStore, type PreferencesState } from './preferencesStore';
 import type { StoreContext } from './storeContext';
 import { createToastStore, type ToastState } from './toastStore';
@@ -23,6 +24,7 @@ export interface DeviceStates {
 /** The states that exist from sign-in to sign-out. */
 export interface UserStates {
   account: AccountState;
+  logbook: LogbookState;
 }
 
 export type Stores<States> = { [Name in keyof States]: StoreApi<States[Name]> };
@@ -47,5 +49,6 @@ export function createUserStores(
   const account = createAccountStore(context, user);
   return {
     account,
+    logbook: createLogbookStore(context, account),
   };
 }

@@ -10,4 +10,5 @@ export * from './logbook';
 export * from './notices';
 export * from './regulations';
 export * from './survey';
+export * from './sync';
 export * from './weather';

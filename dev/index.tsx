@@ -1,0 +1,25 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+
+import { createApp } from '@/App';
+import { deviceServices } from '@/deviceServices';
+import { createBackend } from '@/services/backend/backend';
+import { createFirestoreLogbookRemote } from '@/services/backend/firestoreLogbookRemote';
+
+import { createEmulatorClients } from './emulatorClients';
+import { createFakeMediaStore } from './fakes/fakeMediaStore';
+import { previewServices } from './preview/previewServices';
+
+const device = Platform.OS === 'web' ? previewServices : deviceServices;
+const clients = createEmulatorClients();
+
+registerRootComponent(
+  createApp({
+    ...device,
+    backend: createBackend(clients),
+    logbookRemote: createFirestoreLogbookRemote(clients.firestore),
+    mediaStore: createFakeMediaStore(device.fileStore),
+  }),
+);

@@ -1,0 +1,12 @@
+export * from './conflicts';
+export * from './edits';
+export { createTripEntry, findCatchRecord, findLiveTrip } from './entries';
+export * from './LogbookError';
+export * from './merge';
+export { buildTripForOrphans, clearOrphans, removeMovedOrphans } from './orphans';
+export * from './photoTasks';
+export * from './push';
+export * from './schemas';
+export * from './selectors';
+export * from './sharing';
+export { isLive } from './versions';

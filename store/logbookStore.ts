@@ -1,0 +1,100 @@
+import { hasLocalChanges } from '@saltchuck/domain';
+import { limitAsync } from 'es-toolkit/promise';
+import { randomUUID } from 'expo-crypto';
+import { createStore, type StoreApi } from 'zustand';
+
+import { createLogbookEditor, type LogbookEditor } from '@/services/sync/logbookEditor';
+import {
+  discardPhoto,
+  downloadPhoto,
+  getPhotoFileKey,
+  importPhoto,
+} from '@/services/sync/photoFiles';
+import type { SyncContext } from '@/services/sync/syncContext';
+import { createSyncEngine, type SyncStatus } from '@/services/sync/syncEngine';
+import { createTripRepository } from '@/services/sync/tripRepository';
+
+import type { AccountState } from './accountStore';
+import { deduplicateCalls } from './deduplicateCalls';
+import { EMPTY_LOGBOOK_VIEW, updateLogbookView, type LogbookView } from './logbookView';
+import type { StoreContext } from './storeContext';
+
+const MAX_CONCURRENT_PHOTO_DOWNLOADS = 2;
+
+export interface LogbookState extends LogbookView, LogbookEditor {
+  syncStatus: SyncStatus;
+  load: () => Promise<void>;
+  refresh: () => Promise<void>;
+  hasUnsyncedChanges: () => boolean;
+  /** Copies a downsized JPEG and returns its `photoKey`. It uploads once a saved catch has it. */
+  importPhoto: (sourceUri: string) => Promise<string>;
+  /** Deletes an imported photo, unless a saved catch refers to it. */
+  discardPhoto: (photoKey: string) => Promise<void>;
+  /** Resolves to `undefined` when the server lacks the photo too; rejects when a download fails. */
+  getPhotoUri: (photoKey: string) => Promise<string | undefined>;
+  /** Rejects unless the server then holds the trip and all of its catches, without a conflict. */
+  syncTrip: (tripId: string) => Promise<void>;
+  /** Syncs and submits the trip. Any error sets its `guideStatus` to `failed` and rejects. */
+  submitGuideLog: (tripId: string) => Promise<void>;
+}
+
+function isSharingAllowed({ user, isOptInPending }: AccountState): boolean {
+  return user.enhancedOptIn && !isOptInPending;
+}
+
+export function createLogbookStore(
+  { services, storage, files, signal }: StoreContext,
+  accountStore: StoreApi<AccountState>,
+): StoreApi<LogbookState> {
+  return createStore<LogbookState>((set, get) => {
+    const repository = createTripRepository(storage, (changedEntries) => {
+      set(updateLogbookView(get(), changedEntries, repository));
+    });
+    const context: SyncContext = {
+      userId: accountStore.getState().user.id,
+      repository,
+      storage,
+      files,
+      remote: services.logbookRemote,
+      mediaStore: services.mediaStore,
+      callFunction: services.backend.callFunction,
+      signal,
+      createId: randomUUID,
+      isSharingAllowed: () => isSharingAllowed(accountStore.getState()),
+    };
+    const engine = createSyncEngine(context, {
+      onStatusChange: (syncStatus) => set({ syncStatus }),
+      onPhotoStatusChange(photoKey, status) {
+        const { photoStatusByKey } = get();
+        if (photoKey in photoStatusByKey)
+          set({ photoStatusByKey: { ...photoStatusByKey, [photoKey]: status } });
+      },
+    });
+    const queuePhotoDownload = limitAsync(downloadPhoto, MAX_CONCURRENT_PHOTO_DOWNLOADS);
+
+    return {
+      ...EMPTY_LOGBOOK_VIEW,
+      ...createLogbookEditor(context, () => void engine.syncLogbook()),
+      syncStatus: 'idle',
+
+      async load() {
+        await repository.loadEntries();
+        accountStore.subscribe((account, previousAccount) => {
+          if (isSharingAllowed(account) && !isSharingAllowed(previousAccount))
+            void engine.syncLogbook();
+        });
+      },
+
+      refresh: engine.syncLogbook,
+      hasUnsyncedChanges: () => repository.listEntries().some(hasLocalChanges),
+      importPhoto: (sourceUri) => importPhoto(context, sourceUri),
+      discardPhoto: (photoKey) => discardPhoto(context, photoKey),
+      getPhotoUri: deduplicateCalls(
+        async (photoKey: string) =>
+          (await files.getUri(getPhotoFileKey(photoKey))) ?? queuePhotoDownload(context, photoKey),
+      ),
+      syncTrip: engine.syncTrip,
+      submitGuideLog: deduplicateCalls(engine.submitGuideLog),
+    };
+  });
+}
