@@ -66,8 +66,8 @@ function listRecords(content: Content): ContentRecord[] {
       fields: regulation,
     })),
     ...content.aggregateLimits.map((limit) => ({
-      key: JSON.stringify(omit(limit, ['maxCount', 'speciesIds'])),
-      title: `aggregate limit "${limit.label}" (${limit.maxCount} a ${limit.period})`,
+      key: JSON.stringify(omit(limit, ['maxCount'])),
+      title: `aggregate limit "${limit.label}" (${describeSpecies(content, limit.speciesIds)}; ${limit.maxCount} a ${limit.period})`,
       locationIds: [...limit.areaIds, ...limit.subareaIds],
       fields: limit,
     })),

@@ -85,6 +85,11 @@ const closureFeatureSchema = z.object({
   geometry: closureGeometrySchema,
 });
 
+const bareGeometrySchema = z
+  .looseObject({ type: z.enum(['Polygon', 'MultiPolygon']) })
+  .transform((geometry): unknown => ({ type: 'Feature', geometry }))
+  .pipe(closureFeatureSchema);
+
 function findName(properties: Record<string, unknown>): string | undefined {
   const name = Object.entries(properties).find(([key]) => key.toLowerCase() === 'name')?.[1];
   return String(name ?? '').trim() || undefined;
@@ -97,8 +102,9 @@ export const closureGeometryFileSchema = z
     [
       z.object({ type: z.literal('FeatureCollection'), features: z.array(closureFeatureSchema) }),
       closureFeatureSchema,
+      bareGeometrySchema,
     ],
-    'Expected a GeoJSON FeatureCollection or Feature.',
+    'Expected a GeoJSON FeatureCollection, Feature, Polygon or MultiPolygon.',
   )
   .transform((file, context): NamedPolygon[] => {
     const polygons = (file.type === 'Feature' ? [file] : file.features).flatMap(

@@ -11,6 +11,8 @@ import type { ContentFiles } from './ContentFiles';
 import { findOverlaps } from './findOverlaps';
 import { createSpeciesCell } from './speciesCell';
 
+const FILE_NAME = 'regulations.csv';
+
 const sizeCell = numberCell.pipe(z.number().positive('Expected a size above 0, or an empty cell.'));
 
 function createRowSchema(areas: Area[], species: Species[]) {
@@ -82,7 +84,10 @@ export function loadRegulations(
   areas: Area[],
   species: Species[],
 ): Regulation[] {
-  const rows = files.readCsv('regulations.csv', createRowSchema(areas, species));
+  const rows = files.readCsv(FILE_NAME, createRowSchema(areas, species));
+  if (rows.length === 0 && files.errors.length === 0) {
+    files.errors.push(`${files.resolvePath(FILE_NAME)}: File has no rows below the header.`);
+  }
   rows.forEach(validateRow);
 
   const entries = rows.flatMap((row) => expandRow(row).map((regulation) => ({ row, regulation })));

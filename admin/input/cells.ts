@@ -16,7 +16,10 @@ export const numberCell = z
   .transform(
     (text, context) =>
       parseDecimal(text) ??
-      rejectValue(context, 'Expected a non-negative number with no unit or thousands separator.'),
+      rejectValue(
+        context,
+        'Expected a non-negative number with no unit, exponent or thousands separator.',
+      ),
   );
 
 export const integerCell = numberCell.pipe(z.int('Expected an integer.'));

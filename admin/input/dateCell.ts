@@ -4,7 +4,7 @@ import { parse } from 'date-fns/parse';
 import { uniq } from 'es-toolkit/array';
 import { z } from 'zod';
 
-import { rejectValue } from './cells';
+import { rejectValue, requiredTextCell } from './cells';
 
 const DATE_FORMATS = [
   ...['M', 'MMMM'].flatMap((month) => [
@@ -21,6 +21,7 @@ const REFERENCE_DATE = new Date(2050, 0);
 const MIN_YEAR = 1900;
 const MAX_YEAR = 2199;
 
+const SERIAL_NUMBER_PATTERN = /^\d{5}$/;
 const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
 /** Spreadsheets append midnight to a date, and DFO writes 23:59 after a last day. */
 const DAY_BOUNDARY_PATTERN = /[t\s](0?0:00(:00(\.0+)?)?z?|12:00(:00)?\sam|23:59(:59)?)$/;
@@ -41,8 +42,14 @@ function listDateInterpretations(text: string): IsoDate[] {
   return uniq(dates);
 }
 
-export const dateCell = z.string().transform((text, context): IsoDate => {
+export const dateCell = requiredTextCell.transform((text, context): IsoDate => {
   if (z.regexes.date.test(text)) return text;
+  if (SERIAL_NUMBER_PATTERN.test(text)) {
+    return rejectValue(
+      context,
+      'A spreadsheet saved this date as a serial number. Format the column as YYYY-MM-DD.',
+    );
+  }
   const dates = listDateInterpretations(text);
   if (dates.length > 1) {
     return rejectValue(

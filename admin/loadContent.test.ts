@@ -1,0 +1,76 @@
+import { buildSpecies } from '@saltchuck/domain/testing';
+
+import { loadContent } from './loadContent';
+import { CLOSURES_HEADER, loadTestRelease, REGULATIONS_HEADER } from './testing/files';
+
+describe('loadRelease', () => {
+  it('replaces a file with the one in a later directory', async () => {
+    const { content } = await loadTestRelease({ 'source.json': '{"name":"DFO"}' });
+
+    expect(content.source).toEqual({ name: 'DFO' });
+  });
+
+  it('orders species by sortIndex', async () => {
+    const { content } = await loadTestRelease({
+      'species/lingcod.json': JSON.stringify({ ...buildSpecies(), sortIndex: 0.5 }),
+    });
+
+    expect(content.species.slice(0, 3).map(({ id }) => id)).toEqual(['chinook', 'lingcod', 'coho']);
+  });
+
+  it('returns the bytes of an image under a URL with its hash', async () => {
+    const { content, images } = await loadTestRelease({ 'maps/17.webp': 'RIFF0000WEBPmap' });
+
+    const { mapImageUrl, mapByteCount } = content.areas[0];
+    expect(mapImageUrl).toMatch(/^map-17\.[0-9a-f]{16}\.webp$/);
+    expect(mapByteCount).toBe(15);
+    expect(images.get(mapImageUrl).toString()).toBe('RIFF0000WEBPmap');
+  });
+
+  it('splits the location of an aggregate limit into areas and subareas', async () => {
+    const { content } = await loadTestRelease({
+      'aggregate-limits.csv':
+        'label,species,areas,period,max_count\nInside,lingcod,17 and 18-2,Season,10',
+    });
+
+    expect(content.aggregateLimits).toEqual([
+      {
+        label: 'Inside',
+        speciesIds: ['lingcod'],
+        areaIds: ['17'],
+        subareaIds: ['18-2'],
+        period: 'season',
+        maxCount: 10,
+      },
+    ]);
+  });
+
+  it('lists the errors of every file', async () => {
+    const result = loadTestRelease({
+      'regulations.csv': `${REGULATIONS_HEADER}\ncoho,17-Dec,closed`,
+      'closures.csv': `${CLOSURES_HEADER}\na,A,closure,other,coho,17,,04/05/2027`,
+    });
+
+    await expect(result).rejects.toThrow(
+      /regulations.csv.*"17-Dec".*\n.*closures.csv.*"04\/05\/2027"/,
+    );
+  });
+
+  it.each([
+    ['source.json', '{"name":', 'source.json: File is not valid JSON'],
+    ['places.json', '[{"name":"A","lat":99,"lon":0}]', 'property [0].lat, value 99'],
+    ['maps/bounds.json', '{}', 'Area "17" is missing'],
+    ['maps/17.webp', 'PNG', 'not a WebP image'],
+    ['stamps/new.webp', '', 'Expected a season'],
+  ])('rejects an invalid %s', async (fileName, contents, expectedMessage) => {
+    await expect(loadTestRelease({ [fileName]: contents })).rejects.toThrow(expectedMessage);
+  });
+});
+
+describe('loadContent', () => {
+  it('rejects a missing directory', async () => {
+    await expect(loadContent(['content', 'missing'])).rejects.toThrow(
+      'missing: Directory not found',
+    );
+  });
+});
