@@ -18,7 +18,7 @@ const rootDirectory = mkdtempSync(path.join(tmpdir(), 'saltchuck-admin-'));
 
 afterAll(() => rmSync(rootDirectory, { recursive: true }));
 
-export function writeDirectory(files: FileContents): string {
+function writeDirectory(files: FileContents): string {
   const directory = mkdtempSync(path.join(rootDirectory, 'files-'));
   for (const [fileName, contents] of Object.entries(files)) {
     const filePath = path.join(directory, fileName);
