@@ -9,6 +9,8 @@ import {
 import { compact, minBy } from 'es-toolkit/array';
 import { z } from 'zod';
 
+import { findInletMouth } from './inlets';
+
 export type MarineAreaWeather = Pick<Weather, 'marineForecast' | 'warnings'>;
 
 /** Inlets have no polygon, and the longest reach this far from one. */
@@ -70,8 +72,9 @@ function getWarnings({ area, warnings }: MarineArea): MarineWarning[] | undefine
 
 /** Reads the area nearest to `position` from a `marineweather-realtime` feature collection. */
 export function parseMarineAreas(json: unknown, position: Position): MarineAreaWeather {
+  const origin = findInletMouth(position) ?? position;
   const candidates = collectionSchema.parse(json).features.flatMap(({ geometry, properties }) => {
-    const proximity = geometry && measureProximity([geometry], position, MAX_AREA_DISTANCE_KM);
+    const proximity = geometry && measureProximity([geometry], origin, MAX_AREA_DISTANCE_KM);
     return proximity ? [{ properties, distanceKm: proximity.distanceKm }] : [];
   });
   const nearest = minBy(candidates, ({ distanceKm }) => distanceKm);
