@@ -2,31 +2,13 @@ import { addDays, countDaysBetween, type IsoDate } from '@saltchuck/domain';
 import { range } from 'es-toolkit/math';
 
 import { planKept, planReleased, type DatedTripPlan, type TripPlan } from './buildLogbook';
+import { BIG_BANK, DEPARTURE_BAY, FIVE_FINGER, KITTY_COLEMAN } from './locations';
 
 const RECENT_DAYS_AGO = [2, 6];
 const TRIP_INTERVAL_DAY_COUNT = 13;
 
-const FIVE_FINGER = { areaId: '17', subareaId: '17-12' };
-const FIVE_FINGER_PIN = { ...FIVE_FINGER, lat: 49.236, lon: -123.91 };
-const DEPARTURE_BAY = { areaId: '17', subareaId: '17-13' };
-const KITTY_COLEMAN = { areaId: '14', subareaId: '14-13' };
-const BIG_BANK = { areaId: '123', subareaId: '123-8' };
-
-const WINTER_PLANS: TripPlan[] = [
-  {
-    ...FIVE_FINGER,
-    clockTimes: ['08:40', '13:15'],
-    catches: [
-      planKept('chinook', {
-        ...FIVE_FINGER_PIN,
-        lengthCm: 68,
-        weightKg: 4.6,
-        notes: 'Green glow spoon, just off the bottom.',
-      }),
-      planReleased('chinook', { count: 2, notes: 'Both undersize.' }),
-      planKept('dungeness-crab', { count: 2 }),
-    ],
-  },
+/** Chinook is release-only in April, and lingcod has not opened. */
+const APRIL_PLANS: TripPlan[] = [
   {
     ...DEPARTURE_BAY,
     clockTimes: ['10:00', '14:30'],
@@ -41,12 +23,29 @@ const WINTER_PLANS: TripPlan[] = [
   { ...FIVE_FINGER, clockTimes: ['13:00', '15:20'], catches: [] },
 ];
 
+const WINTER_PLANS: TripPlan[] = [
+  {
+    ...FIVE_FINGER,
+    clockTimes: ['08:40', '13:15'],
+    catches: [
+      planKept('chinook', {
+        lengthCm: 68,
+        weightKg: 4.6,
+        notes: 'Green glow spoon, just off the bottom.',
+      }),
+      planReleased('chinook', { count: 2, notes: 'Both undersize.' }),
+      planKept('dungeness-crab', { count: 2 }),
+    ],
+  },
+  ...APRIL_PLANS,
+];
+
 const SPRING_PLANS: TripPlan[] = [
   {
     ...FIVE_FINGER,
     clockTimes: ['06:15', '11:30'],
     catches: [
-      planKept('lingcod', { ...FIVE_FINGER_PIN, lengthCm: 76, notes: 'White jig at slack tide.' }),
+      planKept('lingcod', { lengthCm: 76, notes: 'White jig at slack tide.' }),
       planReleased('copper-rockfish', { count: 2, notes: 'Sent down with the descender.' }),
     ],
   },
@@ -91,7 +90,8 @@ const SUMMER_PLANS: TripPlan[] = [
 
 function getPlansInSeason(date: IsoDate): TripPlan[] {
   const month = Number(date.slice(5, 7));
-  if (month < 5 || month > 9) return WINTER_PLANS;
+  if (month === 4) return APRIL_PLANS;
+  if (month < 4 || month > 9) return WINTER_PLANS;
   return month < 8 ? SPRING_PLANS : SUMMER_PLANS;
 }
 

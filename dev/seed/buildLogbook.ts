@@ -5,6 +5,7 @@ import {
   type Catch,
   type ClockTime,
   type IsoDate,
+  type Position,
   type TripDocument,
 } from '@saltchuck/domain';
 
@@ -14,6 +15,8 @@ export type CatchPlan = Pick<Catch, 'speciesId' | 'disposition'> & Partial<Catch
 
 export interface TripPlan extends Partial<TripDocument> {
   areaId: string;
+  /** The pin of every catch. */
+  position: Position;
   clockTimes: [start: ClockTime, end: ClockTime];
   catches: CatchPlan[];
 }
@@ -32,7 +35,7 @@ function buildTripRecords(
   userId: string,
   plan: DatedTripPlan,
 ): { trip: TripDocument; catches: Catch[] } {
-  const { clockTimes, catches, ...tripFields } = plan;
+  const { position, clockTimes, catches, ...tripFields } = plan;
   const startMs = getFisheryInstant(plan.date, clockTimes[0]).getTime();
   const endMs = getFisheryInstant(plan.date, clockTimes[1]).getTime();
   const getInstantAt = (fraction: number): string =>
@@ -49,6 +52,7 @@ function buildTripRecords(
     updatedAt: getInstantAt(1),
     ...tripFields,
   };
+  const pin = { ...position, areaId: trip.areaId, subareaId: trip.subareaId };
   return {
     trip,
     catches: catches.map((catchPlan, index) => {
@@ -60,6 +64,7 @@ function buildTripRecords(
         notes: '',
         time,
         updatedAt: time,
+        ...pin,
         ...catchPlan,
       };
     }),

@@ -1,11 +1,11 @@
 import { addDays, getFisheryInstant, type IsoDate } from '@saltchuck/domain';
 
 import { planKept, planReleased, type DatedTripPlan, type TripPlan } from './buildLogbook';
+import { FIVE_FINGER, KITTY_COLEMAN } from './locations';
 
 // Nothing is kept that has a closed season, because these trips follow today's date all year.
 const MORNING_CHARTER: TripPlan = {
-  areaId: '14',
-  subareaId: '14-13',
+  ...KITTY_COLEMAN,
   clockTimes: ['08:30', '13:30'],
   guided: true,
   anglers: 3,
@@ -18,8 +18,7 @@ const MORNING_CHARTER: TripPlan = {
 };
 
 const AFTERNOON_CHARTER: TripPlan = {
-  areaId: '17',
-  subareaId: '17-12',
+  ...FIVE_FINGER,
   clockTimes: ['12:15', '16:30'],
   guided: true,
   anglers: 2,
