@@ -10,13 +10,19 @@ import { intersection, unionBy } from 'es-toolkit/array';
 import { RecordRefusedError } from '../backend/logbookRemote';
 import { assertNotAborted, sendRequest, type SyncContext } from './syncContext';
 
-/** A transaction that reads a change from another phone writes nothing, so it takes a second. */
+/** A transaction that reads another phone's change writes nothing, so a push can need several. */
 const MAX_TRANSACTION_COUNT = 3;
+
+/** The records of one trip that are written atomically. */
+interface PushBatch {
+  tripId: string;
+  includesTrip: boolean;
+  catchIds: string[];
+}
 
 async function runTransaction(
   { userId, repository, remote, signal }: SyncContext,
-  tripId: string,
-  catchIds: string[],
+  { tripId, includesTrip, catchIds }: PushBatch,
 ): Promise<void> {
   const sentEntry = repository.getEntry(tripId);
   const { readVersions, writtenVersions } = await sendRequest(signal, () =>
@@ -25,7 +31,8 @@ async function runTransaction(
       catchIds,
       selectWrites(serverVersions) {
         assertNotAborted(signal);
-        return selectWrites(sentEntry, catchIds, serverVersions);
+        const writes = selectWrites(sentEntry, catchIds, serverVersions);
+        return includesTrip ? writes : { catches: writes.catches };
       },
     }),
   );
@@ -38,18 +45,14 @@ async function runTransaction(
   );
 }
 
-/** Pushes the trip and `catchIds` atomically. */
-async function pushBatch(
-  context: SyncContext,
-  tripId: string,
-  catchIds: string[],
-): Promise<'accepted' | 'refused'> {
+async function pushBatch(context: SyncContext, batch: PushBatch): Promise<'accepted' | 'refused'> {
   try {
     for (let count = 0; count < MAX_TRANSACTION_COUNT; count += 1) {
-      const entry = context.repository.getEntry(tripId);
-      const remainingCatchIds = intersection(listCatchIdsToPush(entry), catchIds);
-      if (!entry.trip?.isPending && remainingCatchIds.length === 0) break;
-      await runTransaction(context, tripId, remainingCatchIds);
+      const entry = context.repository.getEntry(batch.tripId);
+      const includesTrip = batch.includesTrip && entry.trip?.isPending === true;
+      const catchIds = intersection(listCatchIdsToPush(entry), batch.catchIds);
+      if (!includesTrip && catchIds.length === 0) break;
+      await runTransaction(context, { ...batch, includesTrip, catchIds });
     }
     return 'accepted';
   } catch (error) {
@@ -61,11 +64,12 @@ async function pushBatch(
 /** Pushes a trip's changes. A refused record stays pending; any other failure rejects. */
 export async function pushTrip(context: SyncContext, tripId: string): Promise<void> {
   const catchIds = listCatchIdsToPush(context.repository.getEntry(tripId));
-  if ((await pushBatch(context, tripId, catchIds)) === 'accepted') return;
+  if ((await pushBatch(context, { tripId, includesTrip: true, catchIds })) === 'accepted') return;
 
   // A refusal does not name its record, so each is sent separately.
-  if ((await pushBatch(context, tripId, [])) === 'refused') return;
-  for (const catchId of catchIds) await pushBatch(context, tripId, [catchId]);
+  await pushBatch(context, { tripId, includesTrip: true, catchIds: [] });
+  for (const catchId of catchIds)
+    await pushBatch(context, { tripId, includesTrip: false, catchIds: [catchId] });
 }
 
 export async function pushRecords(context: SyncContext): Promise<void> {

@@ -41,5 +41,9 @@ export function createRetryingTask(
   }
 
   signal.addEventListener('abort', () => clearTimeout(retryTimer));
-  return requestRun;
+  return () => {
+    // The failures of a day offline must not delay the first retry after a reconnect.
+    retryDelayMs = INITIAL_RETRY_DELAY_MS;
+    return requestRun();
+  };
 }

@@ -48,6 +48,7 @@ export function createSyncEngine(
   let latestPhotoUploads = Promise.resolve();
 
   async function syncRecords(): Promise<void> {
+    // Photo files are deleted twice: for the user's edits, offline too, and for what was pulled.
     await Promise.all([
       photoQueue.deleteLocalPhotos(),
       exchangeRecords(() => pushRecords(context)),

@@ -11,9 +11,11 @@ function createLogbookServer() {
 /** The server's trips, catches and photos. Like the phone's storage, it lasts for one test. */
 export const logbookServer = createLogbookServer();
 
-beforeEach(() => {
+export function resetLogbookServer(): void {
   Object.assign(logbookServer, createLogbookServer());
-});
+}
+
+beforeEach(resetLogbookServer);
 
 type Transport = <Result>(request: () => Promise<Result>) => Promise<Result>;
 

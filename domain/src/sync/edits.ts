@@ -24,14 +24,12 @@ export function applyTripEdit(
   now: IsoInstant,
 ): TripEntry {
   const previousTrip = entry.trip && getEditableTrip(entry);
-  const trip = tripDocumentSchema
-    .omit({ submittedAt: true, deletedAt: true })
-    .parse({
-      ...fields,
-      userId,
-      guideStatus: previousTrip?.guideStatus ?? 'draft',
-      updatedAt: now,
-    });
+  const trip = tripDocumentSchema.omit({ submittedAt: true, deletedAt: true }).parse({
+    ...fields,
+    userId,
+    guideStatus: previousTrip?.guideStatus ?? 'draft',
+    updatedAt: now,
+  });
   if (previousTrip && hasSameContent(previousTrip, trip)) return entry;
   return setTripRecord(entry, editRecord(entry.trip, trip));
 }

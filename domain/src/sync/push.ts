@@ -1,5 +1,6 @@
 import { isEqual } from 'es-toolkit/predicate';
 
+import { memoizeByIdentity } from '../common/memoize';
 import { isTripSubmitted, setCatchRecord } from './entries';
 import { mergeServerVersions } from './merge';
 import { addOrphans, detachCatch } from './orphans';
@@ -8,11 +9,11 @@ import type { CatchVersion, SyncRecord, TripEntry, VersionSet } from './schemas'
 import { hasSameContent, isLive } from './versions';
 
 /** Returns the ids of the pending catches, and of those that outlived their trip's deletion. */
-export function listCatchIdsToPush({ catches, deletedTrip }: TripEntry): string[] {
-  return catches
+export const listCatchIdsToPush = memoizeByIdentity(({ catches, deletedTrip }: TripEntry) =>
+  catches
     .filter(({ current, isPending }) => isPending || (deletedTrip && isLive(current)))
-    .map(({ current }) => current.id);
-}
+    .map(({ current }) => current.id),
+);
 
 export function isPushNeeded(entry: TripEntry): boolean {
   return entry.trip?.isPending === true || listCatchIdsToPush(entry).length > 0;

@@ -1,4 +1,5 @@
 import type { IsoInstant } from '../common';
+import { memoizeByIdentity } from '../common/memoize';
 import type { Catch } from '../logbook';
 import { findCatchRecord, findLiveTrip, setCatchRecord } from './entries';
 import type { TripEntry } from './schemas';
@@ -11,14 +12,14 @@ function isSharingNeeded(version: Catch): boolean {
 }
 
 /** Returns the synced catches whose enhanced data is new or changed since it was last shared. */
-export function listCatchesToShare(entry: TripEntry): Catch[] {
+export const listCatchesToShare = memoizeByIdentity((entry: TripEntry): Catch[] => {
   if (!findLiveTrip(entry)) return [];
   return entry.catches
     .filter((record) => !record.isPending)
     .map((record) => record.current)
     .filter(isLive)
     .filter(isSharingNeeded);
-}
+});
 
 export function markCatchShared(
   entry: TripEntry,
