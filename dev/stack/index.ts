@@ -26,7 +26,7 @@ async function runStack(options: StackOptions): Promise<void> {
   const env = {
     ...OFFLINE_ENVIRONMENT,
     // Stops Expo from advertising itself on the network when it listens only on loopback.
-    EXPO_UNSTABLE_HEADLESS: String(!options.lan),
+    EXPO_UNSTABLE_BONJOUR: String(options.lan === true),
     // The default of 10 seconds is too short on a loaded machine.
     FUNCTIONS_DISCOVERY_TIMEOUT: '120',
     ...process.env,

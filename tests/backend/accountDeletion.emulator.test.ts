@@ -1,4 +1,4 @@
-import { callables } from '@saltchuck/domain';
+import { callables, USER_COLLECTIONS } from '@saltchuck/domain';
 
 import {
   adminAuth,
@@ -99,7 +99,16 @@ describe('eraseDeletedAccounts', () => {
 
     await runScheduledFunction('eraseDeletedAccounts');
 
-    expect(new Set(pathsBeforeErasure.map((path) => path.split('/').at(-2))).size).toBe(12);
+    expect(new Set(pathsBeforeErasure.map((path) => path.split('/').at(-2)))).toEqual(
+      new Set([
+        ...Object.values(USER_COLLECTIONS),
+        'surveyAnswers',
+        'users',
+        'certificateBindings',
+        'rateLimits',
+        'signInCodes',
+      ]),
+    );
     expect(await findDocumentsContaining(user.id, identifiers)).toEqual([requestReference.path]);
     expect((await requestReference.get()).data()).toEqual({
       requestedAt,

@@ -1,4 +1,4 @@
-import { HOUR_MS, type Position } from '@saltchuck/domain';
+import { getCompassDirection, HOUR_MS, type Position } from '@saltchuck/domain';
 import { buildRectangle } from '@saltchuck/domain/testing';
 import { range } from 'es-toolkit/math';
 
@@ -6,16 +6,6 @@ import type { MarineArea } from './marineAreas';
 import { simulateWeather } from './simulation';
 
 const COVERAGE_HOUR_COUNT = 24;
-const DIRECTIONS = [
-  'north',
-  'northeast',
-  'east',
-  'southeast',
-  'south',
-  'southwest',
-  'west',
-  'northwest',
-];
 const WARNING_THRESHOLDS = [
   { name: 'Gale warning', minWindKn: 34 },
   { name: 'Strong wind warning', minWindKn: 20 },
@@ -25,7 +15,7 @@ function describeWind(position: Position, epochMs: number): string {
   const weather = simulateWeather(position, epochMs);
   const speedKn = Math.round(weather.wind_speed_10m / 5) * 5;
   if (speedKn < 10) return 'light';
-  const direction = DIRECTIONS[Math.round(weather.wind_direction_10m / 45) % DIRECTIONS.length];
+  const direction = getCompassDirection(weather.wind_direction_10m);
   return `${direction} ${speedKn - 5} to ${speedKn + 5} knots`;
 }
 
