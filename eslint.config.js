@@ -13,7 +13,10 @@ const restrictedImportZones = [
     target: layer,
     from: [...APP_LAYERS.slice(0, index), ...SERVER_DIRECTORIES, ...TOOLING_DIRECTORIES],
   })),
-  { target: ['index.ts', 'App.tsx'], from: [...SERVER_DIRECTORIES, ...TOOLING_DIRECTORIES] },
+  {
+    target: ['index.ts', 'App.tsx', 'deviceServices.ts'],
+    from: [...SERVER_DIRECTORIES, ...TOOLING_DIRECTORIES],
+  },
   { target: 'domain', from: [...APP_LAYERS, ...SERVER_DIRECTORIES, ...TOOLING_DIRECTORIES] },
   { target: 'functions', from: [...APP_LAYERS, 'admin', ...TOOLING_DIRECTORIES] },
   { target: 'admin', from: [...APP_LAYERS, 'functions', ...TOOLING_DIRECTORIES] },

@@ -5,6 +5,7 @@ import type { Services } from '@/services/services';
 import type { AppState } from '@/store/appStore';
 import type { DeviceStates, UserStates } from '@/store/stores';
 
+export const ServicesContext = createContext<Services | undefined>(undefined);
 export const AppStoreContext = createContext<StoreApi<AppState> | undefined>(undefined);
 
 export function useAppStore<Selection>(selector: (state: AppState) => Selection): Selection {
@@ -14,7 +15,9 @@ export function useAppStore<Selection>(selector: (state: AppState) => Selection)
 }
 
 export function useServices(): Services {
-  return useAppStore((state) => state.services);
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices was called outside ServicesContext');
+  return services;
 }
 
 export function useIsSignedIn(): boolean {

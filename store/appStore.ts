@@ -13,7 +13,6 @@ import { createDeviceStores, createUserStores, type DeviceStates, type UserState
 const SESSION_KEY = 'session';
 
 export interface AppState {
-  services: Services;
   deviceGroup: StoreGroup<DeviceStates>;
   /** Absent while signed out. */
   userGroup?: StoreGroup<UserStates>;
@@ -83,7 +82,6 @@ export async function loadAppStore(services: Services): Promise<StoreApi<AppStat
 
   const deviceGroup = await openDeviceGroup();
   const store: StoreApi<AppState> = createStore<AppState>((set, get) => ({
-    services,
     deviceGroup,
     isErased: false,
     refreshStores,

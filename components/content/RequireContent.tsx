@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { useOptionalContent } from '@/hooks/useContent';
+import { useDeviceStore } from '@/hooks/useStores';
+
+const SKELETON_HEIGHTS = [52, 124, 72, 72, 72, 72];
+
+function FirstDownload(): ReactElement {
+  const { t } = useTranslation();
+  const { refreshStatus, refresh } = useDeviceStore('content', (state) => state);
+  if (refreshStatus !== 'failed') return <Skeleton heights={SKELETON_HEIGHTS} />;
+
+  return (
+    <EmptyState
+      picture="cloud-download-outline"
+      tone="warning"
+      title={t('content.firstDownload.title')}
+      text={t('content.firstDownload.text')}
+      action={{ icon: 'refresh', label: t('common.tryAgain'), onPress: refresh }}
+    />
+  );
+}
+
+/** Renders `children` once the phone has a release, and until then a screen with `header`. */
+export function RequireContent({
+  header,
+  children,
+}: {
+  header: ReactNode;
+  children: ReactNode;
+}): ReactNode {
+  const content = useOptionalContent();
+  if (content) return children;
+  return (
+    <Screen header={header}>
+      <FirstDownload />
+    </Screen>
+  );
+}

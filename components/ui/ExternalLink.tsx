@@ -1,0 +1,39 @@
+import { openBrowserAsync } from 'expo-web-browser';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { colors, type ColorName } from '@/constants/theme';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export function openExternalUrl(url: string): void {
+  void openBrowserAsync(url, { toolbarColor: colors.surface, controlsColor: colors.primary });
+}
+
+interface ExternalLinkProps {
+  label: string;
+  url: string;
+  color?: ColorName;
+}
+
+export function ExternalLink({ label, url, color = 'primary' }: ExternalLinkProps): ReactElement {
+  return (
+    <Touchable
+      role="link"
+      aria-label={label}
+      onPress={() => openExternalUrl(url)}
+      style={styles.link}
+    >
+      <Text variant="strong" color={color}>
+        {label}
+      </Text>
+      <Icon name="open-in-new" size="sm" color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 6 },
+});

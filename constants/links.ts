@@ -1,0 +1,8 @@
+const DFO_RECREATIONAL_FISHING_URL = 'https://www.pac.dfo-mpo.gc.ca/fm-gp/rec';
+
+export const links = {
+  buyLicence: `${DFO_RECREATIONAL_FISHING_URL}/licence-permis/index-eng.html`,
+  surveyProgram: `${DFO_RECREATIONAL_FISHING_URL}/irec-iarc/index-eng.html`,
+  regulations: `${DFO_RECREATIONAL_FISHING_URL}/index-eng.html`,
+  shellfishStatus: 'https://www.dfo-mpo.gc.ca/shellfish-mollusques/cssp-map-eng.htm',
+} as const;
