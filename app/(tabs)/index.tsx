@@ -1,0 +1,24 @@
+import { Redirect } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { SignInRequiredNotice } from '@/components/account/SignInRequiredNotice';
+import { StaleContentNotice } from '@/components/content/StaleContentNotice';
+import { HomeHeader } from '@/components/home/HomeHeader';
+import { QuickActions } from '@/components/home/QuickActions';
+import { Screen } from '@/components/ui/Screen';
+import { useAppStore, useDeviceStore, useIsSignedIn } from '@/hooks/useStores';
+
+export default function HomeRoute(): ReactElement {
+  const isSignedIn = useIsSignedIn();
+  const refreshStores = useAppStore((state) => state.refreshStores);
+  const { hasDismissedWelcome } = useDeviceStore('preferences', (state) => state.preferences);
+  if (!isSignedIn && !hasDismissedWelcome) return <Redirect href="/welcome" />;
+
+  return (
+    <Screen header={<HomeHeader />} onRefresh={refreshStores}>
+      <QuickActions />
+      {isSignedIn && <SignInRequiredNotice />}
+      <StaleContentNotice />
+    </Screen>
+  );
+}

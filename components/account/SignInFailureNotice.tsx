@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui/Notice';
+import { getFailureReason } from '@/services/backend/backendError';
+
+import { formatRetryAfter } from './formatRetryAfter';
+
+const EXPLAINED_REASONS = [
+  'codeIncorrect',
+  'codeExpired',
+  'tooManyAttempts',
+  'rateLimited',
+] as const;
+
+export function SignInFailureNotice({ error }: { error: unknown }): ReactElement {
+  const { t } = useTranslation();
+  const reason =
+    EXPLAINED_REASONS.find((candidate) => candidate === getFailureReason(error)) ?? 'unreachable';
+  return (
+    <Notice
+      tone="danger"
+      title={t(`account.failures.${reason}.title`)}
+      text={
+        reason === 'rateLimited' ? formatRetryAfter(error) : t(`account.failures.${reason}.text`)
+      }
+    />
+  );
+}

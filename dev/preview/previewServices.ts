@@ -1,0 +1,13 @@
+import type { DeviceServices } from '@/services/services';
+
+import { browserFileStore } from './browserFileStore';
+import { PreviewDateTimePicker } from './PreviewDateTimePicker';
+import { readPreviewPosition } from './previewPosition';
+
+/** Stand-ins for the native modules that a browser lacks. */
+export const previewServices: DeviceServices = {
+  fileStore: browserFileStore,
+  readPosition: readPreviewPosition,
+  openSettings: async () => window.alert('On a phone, this opens the system settings.'),
+  DateTimePicker: PreviewDateTimePicker,
+};

@@ -1,0 +1,14 @@
+import { Linking } from 'react-native';
+
+import { NativeDateTimePicker } from './components/ui/NativeDateTimePicker';
+import { documentFileStore } from './services/device/fileStore';
+import { readDevicePosition } from './services/device/position';
+import type { DeviceServices } from './services/services';
+
+/** The phone's own implementations, which both entry points use on a phone. */
+export const deviceServices: DeviceServices = {
+  fileStore: documentFileStore,
+  readPosition: readDevicePosition,
+  openSettings: () => Linking.openSettings(),
+  DateTimePicker: NativeDateTimePicker,
+};
