@@ -1,0 +1,60 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
+
+import { createValueStorage } from './valueStorage';
+import { createWriteGate } from './writeGate';
+
+const TRUNCATED_TEXT = '{"formatVersion":1,"val';
+
+function createStorage(scopeName = 'device', gate = createWriteGate()) {
+  return createValueStorage(AsyncStorage, scopeName, gate);
+}
+
+describe('ValueStorage', () => {
+  it('stores a value with the format version under the scope prefix', async () => {
+    await createStorage().writeValue('count', 0);
+
+    expect(await AsyncStorage.getItem('device/count')).toBe('{"formatVersion":1,"value":0}');
+  });
+
+  it('does not read the values of another scope', async () => {
+    await createStorage('users/a').writeValue('count', 1);
+
+    expect(await createStorage('users/ab').readValue('count', z.number())).toBeUndefined();
+  });
+
+  it('returns the other values when one is truncated', async () => {
+    await createStorage().writeValue('items/a', 1);
+    await AsyncStorage.setItem('device/items/b', TRUNCATED_TEXT);
+
+    expect(await createStorage().readValues('items/', z.number())).toEqual(new Map([['a', 1]]));
+  });
+
+  it.each([
+    ['truncated', TRUNCATED_TEXT],
+    ['of another type', '{"formatVersion":1,"value":"one"}'],
+    ['of a later format version', '{"formatVersion":2,"value":1}'],
+  ])('keeps a value that is %s after its key is written again', async (_description, text) => {
+    const storage = createStorage();
+    await AsyncStorage.setItem('device/count', text);
+
+    await storage.readValue('count', z.number());
+    await storage.writeValue('count', 2);
+
+    const [unreadableKey] = await storage.listUnreadableKeys();
+    expect(await AsyncStorage.getItem(`device/unreadable/${unreadableKey}`)).toBe(text);
+  });
+
+  it('refuses a value that Android could not read back', async () => {
+    await expect(createStorage().writeValue('text', 'é'.repeat(1_000_000))).rejects.toThrow(
+      'the maximum is 1900000',
+    );
+  });
+
+  it('refuses a write after the gate closes', async () => {
+    const gate = createWriteGate();
+    await gate.close();
+
+    await expect(createStorage('device', gate).writeValue('count', 1)).rejects.toThrow('closed');
+  });
+});

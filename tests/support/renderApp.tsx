@@ -1,0 +1,51 @@
+import '@/locales/i18n';
+
+import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { AppState } from 'react-native';
+
+import { ServicesContext } from '@/hooks/useStores';
+
+import { advanceFakeClock } from './fakeClock';
+import { preparePhone, type PhoneOptions, type TestPhone } from './launchStores';
+
+/** Advances the fake clock and runs the promises and renders that are then due. */
+export async function advanceTime(durationMs = 0): Promise<void> {
+  await act(() => advanceFakeClock(durationMs));
+  // Effects run when the first `act` ends, and can start further promises.
+  await act(() => advanceFakeClock());
+}
+
+/** Launches the whole app at `url`. A second call in the same test restarts it. */
+export async function renderApp(
+  url: string,
+  options: PhoneOptions = {},
+): Promise<TestPhone & { getPathname: () => string }> {
+  cleanup();
+  const phone = await preparePhone(options);
+  const { getPathname } = renderRouter('./app', {
+    initialUrl: url,
+    wrapper: ({ children }) => <ServicesContext value={phone.services}>{children}</ServicesContext>,
+  });
+  await advanceTime();
+  await advanceTime();
+  return { ...phone, getPathname };
+}
+
+export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime();
+}
+
+export async function enterText(label: string | RegExp, text: string): Promise<void> {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime();
+}
+
+export async function moveAppToForeground(): Promise<void> {
+  act(() => {
+    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls)
+      listener('active');
+  });
+  await advanceTime();
+}
