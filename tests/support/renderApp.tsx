@@ -1,19 +1,18 @@
 import '@/locales/i18n';
 
-import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
 import { ServicesContext } from '@/hooks/useStores';
 
-import { advanceFakeClock } from './fakeClock';
 import { preparePhone, type PhoneOptions, type TestPhone } from './launchStores';
 
 /** Advances the fake clock and runs the promises and renders that are then due. */
 export async function advanceTime(durationMs = 0): Promise<void> {
-  await act(() => advanceFakeClock(durationMs));
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
   // Effects run when the first `act` ends, and can start further promises.
-  await act(() => advanceFakeClock());
+  await act(() => jest.advanceTimersByTimeAsync(0));
 }
 
 /** Launches the whole app at `url`. A second call in the same test restarts it. */
@@ -21,7 +20,7 @@ export async function renderApp(
   url: string,
   options: PhoneOptions = {},
 ): Promise<TestPhone & { getPathname: () => string }> {
-  cleanup();
+  await cleanupAsync();
   const phone = await preparePhone(options);
   const { getPathname } = renderRouter('./app', {
     initialUrl: url,

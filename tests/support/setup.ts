@@ -29,11 +29,9 @@ jest.mock('expo-location', () => ({
 }));
 
 beforeEach(async () => {
+  // Not in `afterEach`: unmounting would pass a fake handle to Node's `clearImmediate` and stall it.
+  jest.useRealTimers();
   jest.clearAllMocks();
   await AsyncStorage.clear();
   for (const entry of Paths.document.list()) entry.delete();
-});
-
-afterEach(() => {
-  jest.useRealTimers();
 });
