@@ -5,6 +5,7 @@ import { createAccountStore, type AccountState } from './accountStore';
 import { createClockStore, type ClockState } from './clockStore';
 import { createContentStore, type ContentState } from './contentStore';
 import { createImageStore, type ImageState } from './imageStore';
+import { createLicenceStore, type LicenceState } from './licenceStore';
 import { createLocationStore, type LocationState } from './locationStore';
 import { createLogbookStore, type LogbookState } from './logbookStore';
 import { createPreferencesStore, type PreferencesState } from './preferencesStore';
@@ -24,6 +25,7 @@ export interface DeviceStates {
 /** The states that exist from sign-in to sign-out. */
 export interface UserStates {
   account: AccountState;
+  licence: LicenceState;
   logbook: LogbookState;
 }
 
@@ -44,11 +46,12 @@ export function createDeviceStores(context: StoreContext): Stores<DeviceStates> 
 export function createUserStores(
   context: StoreContext,
   user: User,
-  _deviceStores: Stores<DeviceStates>,
+  deviceStores: Stores<DeviceStates>,
 ): Stores<UserStates> {
   const account = createAccountStore(context, user);
   return {
     account,
+    licence: createLicenceStore(context, user.id, deviceStores),
     logbook: createLogbookStore(context, account),
   };
 }

@@ -1,2 +1,4 @@
+export * from './catchRecord';
 export * from './schemas';
+export * from './stamps';
 export * from './status';
