@@ -1,6 +1,7 @@
 import { Linking } from 'react-native';
 
 import { NativeDateTimePicker } from './components/ui/NativeDateTimePicker';
+import { setFullBrightness } from './services/device/display';
 import { documentFileStore } from './services/device/fileStore';
 import { readDevicePosition } from './services/device/position';
 import type { DeviceServices } from './services/services';
@@ -10,5 +11,6 @@ export const deviceServices: DeviceServices = {
   fileStore: documentFileStore,
   readPosition: readDevicePosition,
   openSettings: () => Linking.openSettings(),
+  setFullBrightness,
   DateTimePicker: NativeDateTimePicker,
 };

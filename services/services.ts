@@ -12,6 +12,7 @@ export interface DeviceServices {
   fileStore: FileStore;
   readPosition: PositionReader;
   openSettings: () => Promise<void>;
+  setFullBrightness: (isEnabled: boolean) => Promise<void>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }
 

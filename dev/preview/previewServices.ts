@@ -9,5 +9,6 @@ export const previewServices: DeviceServices = {
   fileStore: browserFileStore,
   readPosition: readPreviewPosition,
   openSettings: async () => window.alert('On a phone, this opens the system settings.'),
+  setFullBrightness: async () => undefined,
   DateTimePicker: PreviewDateTimePicker,
 };
