@@ -1,4 +1,4 @@
-import type { Catch, TripDocument } from './schemas';
+import type { Catch } from './schemas';
 
 /** An area and, when it is known, the subarea within it. */
 export interface FishingLocation {
@@ -12,7 +12,10 @@ export interface CatchTotals {
 }
 
 /** Returns the location of the catch's pin, or the trip's location when it has none. */
-export function getCatchLocation(catchRecord: Catch, trip: TripDocument): FishingLocation {
+export function getCatchLocation(
+  catchRecord: Partial<FishingLocation>,
+  trip: FishingLocation,
+): FishingLocation {
   if (catchRecord.areaId === undefined) {
     return { areaId: trip.areaId, subareaId: catchRecord.subareaId ?? trip.subareaId };
   }

@@ -1,4 +1,9 @@
+export * from './catchDraft';
 export * from './catches';
+export * from './catchForm';
+export { getCertainLocation, isFixPrecise, type CatchPin, type RecordedFix } from './catchPin';
 export * from './research';
 export * from './schemas';
+export * from './seasonSummary';
+export * from './tripForm';
 export * from './trips';
