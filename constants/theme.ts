@@ -26,6 +26,11 @@ export const colors = {
   heroBlue: '#14385F',
   heroBlueBorder: 'rgba(77,163,255,0.22)',
 
+  mapWater: '#081525',
+  mapAreaWater: '#0A3A44',
+  mapSubareaLine: '#3AA89C',
+  conservation: '#C9A7FF',
+
   licenceBackground: '#FFFFFF',
   licenceInsetBackground: '#D5E0EA',
   licenceTextSecondary: '#41566B',

@@ -60,6 +60,7 @@ interface ZoomViewProps {
   fit?: ContentFit;
   /** The 0..1 content fractions to centre on at mount. */
   initialFocus?: Point;
+  initialScale?: number;
   maxScale?: number;
   /** Receives a single tap on the content as 0..1 content fractions. */
   onTap?: (fraction: Point) => void;
@@ -88,6 +89,7 @@ function ZoomViewport({
   aspectRatio,
   fit = 'contain',
   initialFocus = CONTENT_CENTER,
+  initialScale = 1,
   maxScale = DEFAULT_MAX_SCALE,
   onTap,
   ref,
@@ -97,7 +99,7 @@ function ZoomViewport({
     () => computeZoomLayout(viewport, aspectRatio, fit, maxScale),
     [viewport, aspectRatio, fit, maxScale],
   );
-  const transform = useSharedValue(centerOnFraction(layout, initialFocus, 1));
+  const transform = useSharedValue(centerOnFraction(layout, initialFocus, initialScale));
   const scale = useDerivedValue(() => transform.get().scale);
   const gesture = useMemo(
     () => createZoomGesture(layout, transform, onTap),

@@ -2,6 +2,7 @@ import { bbox } from '@turf/bbox';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import CheapRuler from 'cheap-ruler';
 import { minBy } from 'es-toolkit/array';
+import { medianBy } from 'es-toolkit/math';
 import type { BBox } from 'geojson';
 
 import type { PolygonGeometry, Position } from '../common';
@@ -30,9 +31,18 @@ export function containsPosition(polygon: PolygonGeometry, { lat, lon }: Positio
   return isInBoundingBox && booleanPointInPolygon([lon, lat], polygon);
 }
 
-function getRings(polygon: PolygonGeometry): Point[][] {
+export function getRings(polygon: PolygonGeometry): Point[][] {
   const rings = polygon.type === 'Polygon' ? polygon.coordinates : polygon.coordinates.flat();
   return rings as Point[][];
+}
+
+/**
+ * Returns the median latitude and longitude of the vertices of `polygons`. A subarea extends far
+ * inland with few vertices, so this is nearer to its water than the centre of its bounding box.
+ */
+export function getMedianVertex(polygons: PolygonGeometry[]): Position {
+  const vertices = polygons.flatMap(getRings).flatMap((ring) => ring.slice(1));
+  return { lat: medianBy(vertices, ([, lat]) => lat), lon: medianBy(vertices, ([lon]) => lon) };
 }
 
 /** Measures to the nearest of `polygons`. Returns `undefined` when none is within `radiusKm`. */

@@ -24,6 +24,13 @@ export function projectPosition(bounds: Bounds, { lat, lon }: Position): MapPoin
   };
 }
 
+export function isWithinBounds(
+  { west, south, east, north }: Bounds,
+  { lat, lon }: Position,
+): boolean {
+  return west <= lon && lon <= east && south <= lat && lat <= north;
+}
+
 /** The inverse of `projectPosition`. */
 export function unprojectPoint(bounds: Bounds, { x, y }: MapPoint): Position {
   const projectedLatitude = projectLatitude(bounds.north) - y * getProjectedHeight(bounds);

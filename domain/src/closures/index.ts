@@ -1,3 +1,4 @@
 export * from './coverage';
 export * from './lookup';
 export * from './nearby';
+export * from './speciesSets';

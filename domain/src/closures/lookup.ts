@@ -1,10 +1,14 @@
 import { groupBy, sortBy } from 'es-toolkit/array';
 
-import type { IsoDate } from '../common';
+import type { IsoDate, Position } from '../common';
 import { memoizeByIdentity } from '../common/memoize';
 import type { Closure, Content } from '../content';
 import type { FishingLocation } from '../logbook';
 import { getClosureCoverage, isClosureActive } from './coverage';
+
+export interface LocationQuery extends FishingLocation {
+  date: IsoDate;
+}
 
 export interface LocationClosures {
   current: Closure[];
@@ -17,10 +21,7 @@ const getClosuresByAreaId = memoizeByIdentity((content: Content) =>
 );
 
 /** Returns the closures and contamination areas that cover all or part of an area or subarea. */
-export function findClosures(
-  content: Content,
-  query: FishingLocation & { date: IsoDate },
-): LocationClosures {
+export function findClosures(content: Content, query: LocationQuery): LocationClosures {
   const closures = (getClosuresByAreaId(content)[query.areaId] ?? []).filter(
     (closure) => getClosureCoverage(content, closure, query) !== 'outside',
   );
@@ -29,4 +30,15 @@ export function findClosures(
     current: closures.filter((closure) => isClosureActive(closure, query.date)),
     upcoming: sortBy(upcoming, ['start']),
   };
+}
+
+/** Returns the active closures that cover `position`, which lies in the location of `query`. */
+export function findClosuresAtPosition(
+  content: Content,
+  query: LocationQuery,
+  position: Position,
+): Closure[] {
+  return findClosures(content, { areaId: query.areaId, date: query.date }).current.filter(
+    (closure) => getClosureCoverage(content, closure, query, position) === 'covered',
+  );
 }

@@ -1,7 +1,8 @@
 import { isEqual } from 'es-toolkit/predicate';
 
 import { listPossibleLocations } from '../areas/locations';
-import type { Content, Regulation } from '../content';
+import { findClosures, getClosureCoverage } from '../closures';
+import type { Closure, Content, Regulation } from '../content';
 import { findRegulations, findRegulationsOfAnyDate, type RegulationQuery } from './lookup';
 
 /** What a row allows, without its location and dates. `notes` count, since they state conditions. */
@@ -37,8 +38,13 @@ export interface SubareaRule {
   rule: SpeciesRule;
 }
 
+const CLOSURE_RULE: SpeciesRule = {
+  type: 'closed',
+  terms: getTerms({ dailyLimit: 0, possessionLimit: 0, limitUnit: 'count', notes: '' }),
+};
+
 /** Sets every key, so that an absent limit and an `undefined` one compare as equal. */
-function getTerms(regulation: Regulation): RegulationTerms {
+function getTerms(regulation: RegulationTerms): RegulationTerms {
   const { dailyLimit, wildDailyLimit, possessionLimit, limitUnit, minSizeCm, maxSizeCm, notes } =
     regulation;
   return { dailyLimit, wildDailyLimit, possessionLimit, limitUnit, minSizeCm, maxSizeCm, notes };
@@ -58,10 +64,9 @@ export function listSubareaRules(content: Content, query: RegulationQuery): Suba
   }));
 }
 
-/** Returns the status by regulations alone. `getSpeciesSummary` adds closures. */
-export function getSpeciesStatus(content: Content, query: RegulationQuery): SpeciesStatus {
+function mergeSubareaRules(subareaRules: SubareaRule[]): SpeciesStatus {
   const variants: RuleVariant[] = [];
-  for (const { subareaId, rule } of listSubareaRules(content, query)) {
+  for (const { subareaId, rule } of subareaRules) {
     if (subareaId === undefined) return rule;
     const variant = variants.find((candidate) => isEqual(candidate.rule, rule));
     if (variant) variant.subareaIds.push(subareaId);
@@ -69,4 +74,30 @@ export function getSpeciesStatus(content: Content, query: RegulationQuery): Spec
   }
   const [firstVariant] = variants;
   return firstVariant && variants.length === 1 ? firstVariant.rule : { type: 'varies', variants };
+}
+
+/** Returns the status by regulations alone. `getSpeciesSummary` adds closures. */
+export function getSpeciesStatus(content: Content, query: RegulationQuery): SpeciesStatus {
+  return mergeSubareaRules(listSubareaRules(content, query));
+}
+
+/** Returns the species' active closures and contamination areas in all or part of the location. */
+export function findSpeciesClosures(content: Content, query: RegulationQuery): Closure[] {
+  return findClosures(content, query).current.filter(({ speciesIds }) =>
+    speciesIds.includes(query.speciesId),
+  );
+}
+
+/** Returns the status by regulations, with each subarea that a closure covers entirely as closed. */
+export function getEffectiveStatus(content: Content, query: RegulationQuery): SpeciesStatus {
+  const closures = findSpeciesClosures(content, query);
+  return mergeSubareaRules(
+    listSubareaRules(content, query).map(({ subareaId, rule }) => {
+      const location = { areaId: query.areaId, subareaId };
+      const isCovered = closures.some(
+        (closure) => getClosureCoverage(content, closure, location) === 'covered',
+      );
+      return { subareaId, rule: isCovered ? CLOSURE_RULE : rule };
+    }),
+  );
 }

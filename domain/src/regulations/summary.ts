@@ -1,8 +1,13 @@
-import { findClosures, getCombinedCoverage } from '../closures';
+import { getCombinedCoverage } from '../closures';
 import type { Closure, Content } from '../content';
 import type { FishingLocation } from '../logbook';
 import type { RegulationQuery } from './lookup';
-import { getSpeciesStatus, listSubareaRules, type SpeciesStatus } from './status';
+import {
+  findSpeciesClosures,
+  getSpeciesStatus,
+  listSubareaRules,
+  type SpeciesStatus,
+} from './status';
 
 export type SpeciesSummaryType =
   'open' | 'nonRetention' | 'closed' | 'closedInParts' | 'contaminated' | 'varies' | 'noRule';
@@ -42,8 +47,6 @@ function getSummaryType(
 /** Combines regulations with closures. `open` means open in every part of the location. */
 export function getSpeciesSummary(content: Content, query: RegulationQuery): SpeciesSummary {
   const status = getSpeciesStatus(content, query);
-  const closures = findClosures(content, query).current.filter(({ speciesIds }) =>
-    speciesIds.includes(query.speciesId),
-  );
+  const closures = findSpeciesClosures(content, query);
   return { type: getSummaryType(content, query, status, closures), status, closures };
 }

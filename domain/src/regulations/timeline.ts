@@ -1,10 +1,11 @@
 import { compact, uniq } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 
+import { findClosures } from '../closures';
 import { addDays, getSeason, getSeasonRange, type IsoDate } from '../common';
 import type { Content } from '../content';
 import { findRegulationsOfAnyDate, type RegulationQuery } from './lookup';
-import { getSpeciesStatus, type SpeciesStatus } from './status';
+import { getEffectiveStatus, type SpeciesStatus } from './status';
 
 export interface StatusChange {
   /** The first date of `status`. */
@@ -19,14 +20,25 @@ export interface SeasonSegment {
   status: SpeciesStatus;
 }
 
-/** Returns the first change of status or terms after `query.date`, in any season. */
+/** Returns the dates after `query.date` on which a row or a closure starts or stops, in order. */
+function listBoundaryDates(content: Content, query: RegulationQuery): IsoDate[] {
+  const { current, upcoming } = findClosures(content, query);
+  const periods = [
+    ...findRegulationsOfAnyDate(content, query).map((row) => ({
+      start: row.openFrom,
+      end: row.openTo,
+    })),
+    ...[...current, ...upcoming].filter(({ speciesIds }) => speciesIds.includes(query.speciesId)),
+  ];
+  const dates = periods.flatMap(({ start, end }) => compact([start, end && addDays(end, 1)]));
+  return uniq(dates.filter((date) => date > query.date)).sort();
+}
+
+/** Returns the first change of the effective status or terms after `query.date`, in any season. */
 export function findNextChange(content: Content, query: RegulationQuery): StatusChange | undefined {
-  const currentStatus = getSpeciesStatus(content, query);
-  const boundaryDates = findRegulationsOfAnyDate(content, query)
-    .flatMap(({ openFrom, openTo }) => compact([openFrom, openTo && addDays(openTo, 1)]))
-    .filter((date) => date > query.date);
-  for (const date of uniq(boundaryDates).sort()) {
-    const status = getSpeciesStatus(content, { ...query, date });
+  const currentStatus = getEffectiveStatus(content, query);
+  for (const date of listBoundaryDates(content, query)) {
+    const status = getEffectiveStatus(content, { ...query, date });
     if (!isEqual(status, currentStatus)) return { date, status };
   }
   return undefined;
@@ -40,6 +52,6 @@ export function getSeasonTimeline(content: Content, query: RegulationQuery): Sea
     if (!change || change.date > season.end) return [{ start, end: season.end, status }];
     return [{ start, end: addDays(change.date, -1), status }, ...listSegmentsFrom(change)];
   };
-  const status = getSpeciesStatus(content, { ...query, date: season.start });
+  const status = getEffectiveStatus(content, { ...query, date: season.start });
   return listSegmentsFrom({ date: season.start, status });
 }

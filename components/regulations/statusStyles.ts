@@ -1,0 +1,27 @@
+import type { Closure, SpeciesStatus, SpeciesSummaryType } from '@saltchuck/domain';
+
+import type { IconName } from '@/components/ui/Icon';
+import type { Tone } from '@/constants/theme';
+
+export type StatusType = SpeciesSummaryType | SpeciesStatus['type'];
+
+interface StatusStyle {
+  tone: Tone;
+  icon: IconName;
+}
+
+export const CLOSURE_STYLES = {
+  closure: { tone: 'danger', icon: 'close-octagon' },
+  contamination: { tone: 'warning', icon: 'alert' },
+} as const satisfies Record<Closure['type'], StatusStyle>;
+
+export const STATUS_STYLES: Record<StatusType, StatusStyle> = {
+  open: { tone: 'primary', icon: 'check-circle' },
+  nonRetention: { tone: 'info', icon: 'arrow-u-left-top-bold' },
+  closed: CLOSURE_STYLES.closure,
+  outOfSeason: CLOSURE_STYLES.closure,
+  closedInParts: { tone: 'warning', icon: 'map-marker-alert' },
+  contaminated: CLOSURE_STYLES.contamination,
+  varies: { tone: 'warning', icon: 'map-marker-multiple' },
+  noRule: { tone: 'neutral', icon: 'help-circle' },
+};
