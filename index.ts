@@ -10,6 +10,7 @@ import { createBackend } from './services/backend/backend';
 import { createFirebaseClients, firebaseSettingsSchema } from './services/backend/firebaseClients';
 import { createFirestoreLogbookRemote } from './services/backend/firestoreLogbookRemote';
 import { createFirestoreMediaStore } from './services/backend/firestoreMediaStore';
+import { createExpoPushService } from './services/device/expoPushService';
 
 const settings = firebaseSettingsSchema.parse({
   apiKey: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
@@ -24,5 +25,6 @@ registerRootComponent(
     backend: createBackend(clients),
     logbookRemote: createFirestoreLogbookRemote(clients.firestore),
     mediaStore: createFirestoreMediaStore(clients.firestore),
+    pushService: createExpoPushService(),
   }),
 );

@@ -10,16 +10,20 @@ import { createFirestoreLogbookRemote } from '@/services/backend/firestoreLogboo
 
 import { createEmulatorClients } from './emulatorClients';
 import { createFakeMediaStore } from './fakes/fakeMediaStore';
+import { withFakePushBanner } from './fakes/FakePushBanner';
+import { createFakePushService } from './fakes/fakePushService';
 import { previewServices } from './preview/previewServices';
 
 const device = Platform.OS === 'web' ? previewServices : deviceServices;
 const clients = createEmulatorClients();
+const pushService = createFakePushService();
 
-registerRootComponent(
-  createApp({
-    ...device,
-    backend: createBackend(clients),
-    logbookRemote: createFirestoreLogbookRemote(clients.firestore),
-    mediaStore: createFakeMediaStore(device.fileStore),
-  }),
-);
+const App = createApp({
+  ...device,
+  backend: createBackend(clients),
+  logbookRemote: createFirestoreLogbookRemote(clients.firestore),
+  mediaStore: createFakeMediaStore(device.fileStore),
+  pushService,
+});
+
+registerRootComponent(withFakePushBanner(pushService, App));

@@ -6,6 +6,7 @@ import type { MediaStore } from './backend/mediaStore';
 import type { DateTimePickerProps } from './device/dateTimePicker';
 import type { FileStore } from './device/fileStore';
 import type { PositionReader } from './device/position';
+import type { PushService } from './device/pushService';
 
 /** The parts of the phone that have a second implementation. */
 export interface DeviceServices {
@@ -21,4 +22,5 @@ export interface Services extends DeviceServices {
   backend: Backend;
   logbookRemote: LogbookRemote;
   mediaStore: MediaStore;
+  pushService: PushService;
 }

@@ -7,6 +7,7 @@ const PREFERENCES_KEY = 'preferences';
 
 const preferencesSchema = z.object({
   hasDismissedWelcome: z.boolean().default(false),
+  areRemindersEnabled: z.boolean().default(true),
 });
 type Preferences = z.infer<typeof preferencesSchema>;
 

@@ -9,7 +9,9 @@ import { createLicenceStore, type LicenceState } from './licenceStore';
 import { createLocationStore, type LocationState } from './locationStore';
 import { createLogbookStore, type LogbookState } from './logbookStore';
 import { createPreferencesStore, type PreferencesState } from './preferencesStore';
+import { createReminderStore, type ReminderState } from './reminderStore';
 import type { StoreContext } from './storeContext';
+import { createSurveyStore, type SurveyStoreState } from './surveyStore';
 import { createToastStore, type ToastState } from './toastStore';
 
 /** The states that exist with or without an account. */
@@ -27,6 +29,8 @@ export interface UserStates {
   account: AccountState;
   licence: LicenceState;
   logbook: LogbookState;
+  reminders: ReminderState;
+  survey: SurveyStoreState;
 }
 
 export type Stores<States> = { [Name in keyof States]: StoreApi<States[Name]> };
@@ -49,9 +53,12 @@ export function createUserStores(
   deviceStores: Stores<DeviceStates>,
 ): Stores<UserStates> {
   const account = createAccountStore(context, user);
+  const survey = createSurveyStore(context, user.id, deviceStores.clock);
   return {
     account,
     licence: createLicenceStore(context, user.id, deviceStores),
     logbook: createLogbookStore(context, account),
+    reminders: createReminderStore(context, user.id, survey, deviceStores.preferences),
+    survey,
   };
 }

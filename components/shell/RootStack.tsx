@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 
 import { colors } from '@/constants/theme';
 import { useRefreshTriggers } from '@/hooks/useRefreshTriggers';
+import { useReminderTaps } from '@/hooks/useReminderTaps';
 import { useAppStore } from '@/hooks/useStores';
 
 const navigationTheme: Theme = {
@@ -13,6 +14,7 @@ const navigationTheme: Theme = {
 export function RootStack(): ReactElement {
   const isErased = useAppStore((state) => state.isErased);
   useRefreshTriggers();
+  useReminderTaps();
 
   useEffect(() => {
     if (!isErased) return;

@@ -3,6 +3,8 @@ import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Paths } from 'expo-file-system';
 
+import { resetNotificationCenter } from './mockNotifications';
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -20,6 +22,10 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 jest.mock('expo-crypto', () => ({
   randomUUID: () => jest.requireActual('node:crypto').randomUUID(),
 }));
+jest.mock(
+  'expo-notifications',
+  () => jest.requireActual('./mockNotifications').expoNotificationsMock,
+);
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
   getForegroundPermissionsAsync: jest.fn(),
@@ -32,6 +38,7 @@ beforeEach(async () => {
   // Not in `afterEach`: unmounting would pass a fake handle to Node's `clearImmediate` and stall it.
   jest.useRealTimers();
   jest.clearAllMocks();
+  resetNotificationCenter();
   await AsyncStorage.clear();
   for (const entry of Paths.document.list()) entry.delete();
 });

@@ -1,4 +1,5 @@
 import { deviceServices } from '@/deviceServices';
+import { createExpoPushService } from '@/services/device/expoPushService';
 import type { Services } from '@/services/services';
 
 import { createFakeBackend, type ServerState } from './fakeBackend';
@@ -9,6 +10,7 @@ export function createTestServices(server: ServerState): Services {
   return {
     ...deviceServices,
     backend: createFakeBackend(server),
+    pushService: createExpoPushService(),
     ...createLogbookServices(createNetworkTransport(server)),
   };
 }

@@ -1,1 +1,3 @@
+export * from './clientLicences';
+export * from './guideLog';
 export * from './status';

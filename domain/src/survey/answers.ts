@@ -1,0 +1,68 @@
+import { groupBy, sortBy } from 'es-toolkit/array';
+import { z } from 'zod';
+
+import { sumCatches, type Catch, type CatchTotals, type TripDocument } from '../logbook';
+import { surveyTripSchema, type SurveyAssignment, type SurveyTrip } from './schemas';
+
+export const surveyAnswersSchema = z.object({
+  /** Absent until answered: an empty catch log does not show that the user did not fish. */
+  hasFished: z.boolean().optional(),
+  /** Retained while `hasFished` is false, so that changing that answer back loses nothing. */
+  trips: z.array(surveyTripSchema.extend({ id: z.string() })),
+});
+export type SurveyAnswers = z.infer<typeof surveyAnswersSchema>;
+export type SurveyTripAnswer = SurveyAnswers['trips'][number];
+export type SurveyCatch = SurveyTrip['catches'][number];
+
+function sumCatchesBySpecies(catches: readonly Catch[]): SurveyCatch[] {
+  const groups = Object.entries(groupBy(catches, ({ speciesId }) => speciesId));
+  const totals = groups.map(([speciesId, group]) => ({ speciesId, ...sumCatches(group) }));
+  return sortBy(totals, ['speciesId']);
+}
+
+/** Builds answers from the period's personal trips. A guided trip holds clients' fish. */
+export function prefillSurveyAnswers(
+  { periodStart, periodEnd }: Pick<SurveyAssignment, 'periodStart' | 'periodEnd'>,
+  loggedTrips: readonly TripDocument[],
+  catchesByTripId: Readonly<Record<string, readonly Catch[]>>,
+): SurveyAnswers {
+  const periodTrips = loggedTrips.filter(
+    ({ guided, date }) => !guided && periodStart <= date && date <= periodEnd,
+  );
+  const trips = sortBy(periodTrips, ['date', 'startTime']).map(
+    ({ id, date, areaId, subareaId }) => ({
+      id,
+      date,
+      areaId,
+      subareaId,
+      catches: sumCatchesBySpecies(catchesByTripId[id] ?? []),
+    }),
+  );
+  return { hasFished: trips.length > 0 ? true : undefined, trips };
+}
+
+export function findSurveyAnswersError({
+  hasFished,
+  trips,
+}: SurveyAnswers): 'unanswered' | 'tripsMissing' | undefined {
+  if (hasFished === undefined) return 'unanswered';
+  return hasFished && trips.length === 0 ? 'tripsMissing' : undefined;
+}
+
+/** Returns the `trips` of a `submitSurvey` request. */
+export function getReportedTrips({ hasFished, trips }: SurveyAnswers): SurveyTrip[] {
+  if (!hasFished) return [];
+  return trips.map(({ id, catches, ...trip }) => ({
+    ...trip,
+    catches: catches.filter(({ kept, released }) => kept + released > 0),
+  }));
+}
+
+export function sumSurveyCatches(trips: readonly SurveyTrip[]): CatchTotals {
+  const totals = { kept: 0, released: 0 };
+  for (const { kept, released } of trips.flatMap(({ catches }) => catches)) {
+    totals.kept += kept;
+    totals.released += released;
+  }
+  return totals;
+}
