@@ -5,4 +5,6 @@ export const links = {
   surveyProgram: `${DFO_RECREATIONAL_FISHING_URL}/irec-iarc/index-eng.html`,
   regulations: `${DFO_RECREATIONAL_FISHING_URL}/index-eng.html`,
   shellfishStatus: 'https://www.dfo-mpo.gc.ca/shellfish-mollusques/cssp-map-eng.htm',
+  marineForecasts: 'https://weather.gc.ca/marine/index_e.html',
+  openMeteo: 'https://open-meteo.com/',
 } as const;

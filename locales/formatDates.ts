@@ -25,6 +25,7 @@ const DATE_PATTERNS = {
   month: 'MMMM',
   shortMonth: 'MMM',
   weekday: 'EEEE',
+  shortWeekday: 'EEE',
   day: 'd',
 };
 

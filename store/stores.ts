@@ -4,6 +4,7 @@ import type { StoreApi } from 'zustand';
 import { createAccountStore, type AccountState } from './accountStore';
 import { createClockStore, type ClockState } from './clockStore';
 import { createContentStore, type ContentState } from './contentStore';
+import { createForecastStore, type ForecastState } from './forecastStore';
 import { createImageStore, type ImageState } from './imageStore';
 import { createLicenceStore, type LicenceState } from './licenceStore';
 import { createLocationStore, type LocationState } from './locationStore';
@@ -18,6 +19,7 @@ import { createToastStore, type ToastState } from './toastStore';
 export interface DeviceStates {
   clock: ClockState;
   content: ContentState;
+  forecast: ForecastState;
   images: ImageState;
   location: LocationState;
   preferences: PreferencesState;
@@ -36,12 +38,15 @@ export interface UserStates {
 export type Stores<States> = { [Name in keyof States]: StoreApi<States[Name]> };
 
 export function createDeviceStores(context: StoreContext): Stores<DeviceStates> {
+  const clock = createClockStore();
   const images = createImageStore(context);
+  const location = createLocationStore(context);
   return {
-    clock: createClockStore(),
+    clock,
     content: createContentStore(context, images),
+    forecast: createForecastStore(context, clock, location),
     images,
-    location: createLocationStore(context),
+    location,
     preferences: createPreferencesStore(context),
     toast: createToastStore(),
   };

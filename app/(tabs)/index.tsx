@@ -6,6 +6,7 @@ import { StaleContentNotice } from '@/components/content/StaleContentNotice';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { QuickActions } from '@/components/home/QuickActions';
 import { Screen } from '@/components/ui/Screen';
+import { WeatherStrip } from '@/components/weather/WeatherStrip';
 import { useAppStore, useDeviceStore, useIsSignedIn } from '@/hooks/useStores';
 
 export default function HomeRoute(): ReactElement {
@@ -19,6 +20,7 @@ export default function HomeRoute(): ReactElement {
       <QuickActions />
       {isSignedIn && <SignInRequiredNotice />}
       <StaleContentNotice />
+      <WeatherStrip />
     </Screen>
   );
 }

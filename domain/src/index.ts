@@ -9,6 +9,8 @@ export * from './licence';
 export * from './logbook';
 export * from './notices';
 export * from './regulations';
+export * from './report';
+export * from './species';
 export * from './survey';
 export * from './sync';
 export * from './weather';
