@@ -39,7 +39,7 @@ export interface LogbookEditor {
 }
 
 export function createLogbookEditor(
-  { userId, repository, createId }: SyncContext,
+  { userId, repository, createId }: Pick<SyncContext, 'userId' | 'repository' | 'createId'>,
   onEdit: () => void,
 ): LogbookEditor {
   async function editEntry(

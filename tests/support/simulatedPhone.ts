@@ -16,7 +16,7 @@ interface PhoneOptions extends Pick<Services, 'logbookRemote' | 'mediaStore'> {
   createId: () => string;
 }
 
-function createMemoryDatabase(): KeyValueDatabase {
+export function createMemoryDatabase(): KeyValueDatabase {
   const textByKey = new Map<string, string>();
   return {
     getAllKeys: async () => [...textByKey.keys()],
