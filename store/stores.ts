@@ -2,6 +2,7 @@ import type { User } from '@saltchuck/domain';
 import type { StoreApi } from 'zustand';
 
 import { createAccountStore, type AccountState } from './accountStore';
+import { createCatchDraftStore, type CatchDraftState } from './catchDraftStore';
 import { createClockStore, type ClockState } from './clockStore';
 import { createContentStore, type ContentState } from './contentStore';
 import { createForecastStore, type ForecastState } from './forecastStore';
@@ -29,6 +30,7 @@ export interface DeviceStates {
 /** The states that exist from sign-in to sign-out. */
 export interface UserStates {
   account: AccountState;
+  catchDrafts: CatchDraftState;
   licence: LicenceState;
   logbook: LogbookState;
   reminders: ReminderState;
@@ -61,6 +63,7 @@ export function createUserStores(
   const survey = createSurveyStore(context, user.id, deviceStores.clock);
   return {
     account,
+    catchDrafts: createCatchDraftStore(context),
     licence: createLicenceStore(context, user.id, deviceStores),
     logbook: createLogbookStore(context, account),
     reminders: createReminderStore(context, user.id, survey, deviceStores.preferences),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { locateFix } from '../areas/detection';
 import {
   getFisheryDate,
   isoInstantSchema,
@@ -8,6 +9,7 @@ import {
   type IsoDate,
   type PositionFix,
 } from '../common';
+import type { Content } from '../content';
 import type { FishingLocation } from './catches';
 import { formLocationSchema } from './formFields';
 import { catchSchema } from './schemas';
@@ -32,6 +34,17 @@ export const recordedFixSchema = positionSchema.extend({
   locations: z.array(formLocationSchema),
 });
 export type RecordedFix = z.infer<typeof recordedFixSchema>;
+
+function listFixLocations(content: Content, fix: PositionFix): FishingLocation[] {
+  const detection = locateFix(content, fix);
+  if (detection.type === 'outside') return [];
+  return [detection.location, ...(detection.type === 'uncertain' ? detection.alternatives : [])];
+}
+
+export function recordFix(content: Content | undefined, fix: PositionFix, now: Date): RecordedFix {
+  const locations = content ? listFixLocations(content, fix) : [];
+  return { ...fix, readAt: now.toISOString(), locations };
+}
 
 export function isFixPrecise({ accuracyM }: PositionFix): boolean {
   return accuracyM <= MAX_PIN_ACCURACY_M;

@@ -1,7 +1,13 @@
 export * from './catchDraft';
 export * from './catches';
 export * from './catchForm';
-export { getCertainLocation, isFixPrecise, type CatchPin, type RecordedFix } from './catchPin';
+export {
+  getCertainLocation,
+  isFixPrecise,
+  recordFix,
+  type CatchPin,
+  type RecordedFix,
+} from './catchPin';
 export * from './research';
 export * from './schemas';
 export * from './seasonSummary';

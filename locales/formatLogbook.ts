@@ -1,0 +1,35 @@
+import { MINUTE_MS, type CatchPin, type CatchTotals, type IsoInstant } from '@saltchuck/domain';
+import { compact } from 'es-toolkit/array';
+
+import { i18n } from './i18n';
+
+/** Joins the parts that are present, as "Guided · 2 kept". */
+export function joinDetails(details: (string | false | undefined)[]): string {
+  return compact(details).join(' · ');
+}
+
+/** Formats `totals` as "2 kept, 1 released", without a part that is 0. */
+export function formatCatchTotals(totals: CatchTotals): string {
+  const parts = (['kept', 'released'] as const)
+    .filter((disposition) => totals[disposition] > 0)
+    .map((disposition) => i18n.t(`logbook.totals.${disposition}`, { count: totals[disposition] }));
+  return parts.join(', ') || i18n.t('logbook.totals.none');
+}
+
+/** Formats the time from `start` to `now` as "3 h 21 min". */
+export function formatElapsedTime(start: IsoInstant, now: Date): string {
+  const minuteCount = Math.max(0, Math.floor((now.getTime() - Date.parse(start)) / MINUTE_MS));
+  const parts = { hours: Math.floor(minuteCount / 60), minutes: minuteCount % 60 };
+  return i18n.t(`logbook.underWay.${parts.hours > 0 ? 'hoursAndMinutes' : 'minutes'}`, parts);
+}
+
+/** Formats a pin as "49.229° N, 123.911° W". Returns `undefined` for an empty pin. */
+export function formatPin({ lat, lon }: CatchPin): string | undefined {
+  if (lat === undefined || lon === undefined) return undefined;
+  return i18n.t('logbook.location.coordinates', {
+    lat: Math.abs(lat).toFixed(3),
+    latHemisphere: lat < 0 ? 'S' : 'N',
+    lon: Math.abs(lon).toFixed(3),
+    lonHemisphere: lon < 0 ? 'W' : 'E',
+  });
+}
