@@ -31,10 +31,16 @@ export const colors = {
   mapSubareaLine: '#3AA89C',
   conservation: '#C9A7FF',
 
+  // Text on the licence has a contrast of 7:1 or more, for reading in direct sunlight.
   licenceBackground: '#FFFFFF',
   licenceInsetBackground: '#D5E0EA',
-  licenceTextSecondary: '#41566B',
-  validFill: '#046C4E',
+  licenceTextSecondary: '#33475B',
+  licenceTextWarning: '#7A3E00',
+  validText: '#034F39',
+  validFill: '#046448',
+  expiredFill: '#B10E14',
+  stampPaper: '#F6EDD6',
+  stampShadow: 'rgba(7,17,31,0.35)',
 } as const;
 export type ColorName = keyof typeof colors;
 
@@ -124,3 +130,13 @@ export const sizes = {
 export const iconSizes = { sm: 16, md: 20, lg: 24, xl: 28, illustration: 44 } as const;
 
 export const durationsMs = { transition: 200, pulse: 900, toast: 2600 } as const;
+
+/** The exported PDF's palette. `kept` and `released` also differ when printed in grayscale. */
+export const documentColors = {
+  text: colors.background,
+  textSecondary: colors.licenceTextSecondary,
+  border: colors.licenceInsetBackground,
+  panel: '#F1F6F9',
+  kept: '#00806A',
+  released: '#7DB9FF',
+} as const;

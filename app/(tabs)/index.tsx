@@ -5,18 +5,22 @@ import { SignInRequiredNotice } from '@/components/account/SignInRequiredNotice'
 import { StaleContentNotice } from '@/components/content/StaleContentNotice';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { QuickActions } from '@/components/home/QuickActions';
+import { HomeLicenceCard } from '@/components/licence/HomeLicenceCard';
 import { Screen } from '@/components/ui/Screen';
 import { WeatherStrip } from '@/components/weather/WeatherStrip';
+import { useHolderName } from '@/hooks/useHolderName';
 import { useAppStore, useDeviceStore, useIsSignedIn } from '@/hooks/useStores';
 
 export default function HomeRoute(): ReactElement {
   const isSignedIn = useIsSignedIn();
+  const firstName = useHolderName()?.split(' ')[0];
   const refreshStores = useAppStore((state) => state.refreshStores);
   const { hasDismissedWelcome } = useDeviceStore('preferences', (state) => state.preferences);
   if (!isSignedIn && !hasDismissedWelcome) return <Redirect href="/welcome" />;
 
   return (
-    <Screen header={<HomeHeader />} onRefresh={refreshStores}>
+    <Screen header={<HomeHeader firstName={firstName} />} onRefresh={refreshStores}>
+      <HomeLicenceCard />
       <QuickActions />
       {isSignedIn && <SignInRequiredNotice />}
       <StaleContentNotice />

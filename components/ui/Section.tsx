@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/constants/theme';
+import { spacing, type ColorName } from '@/constants/theme';
 
 import { Column } from './Layout';
 import { Text } from './Text';
@@ -10,17 +10,23 @@ interface SectionProps {
   title: string;
   /** A short remark at the right of the title. */
   detail?: string;
+  /** The colour of the title and the detail. */
+  color?: ColorName;
   children?: ReactNode;
 }
 
-export function Section({ title, detail, children }: SectionProps): ReactElement {
+export function Section({ title, detail, color, children }: SectionProps): ReactElement {
   return (
     <Column gap="sm">
       <View style={styles.header}>
-        <Text role="heading" variant="label">
+        <Text role="heading" variant="label" color={color}>
           {title}
         </Text>
-        {Boolean(detail) && <Text variant="caption">{detail}</Text>}
+        {Boolean(detail) && (
+          <Text variant="caption" color={color}>
+            {detail}
+          </Text>
+        )}
       </View>
       {children}
     </Column>
