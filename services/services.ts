@@ -5,12 +5,14 @@ import type { LogbookRemote } from './backend/logbookRemote';
 import type { MediaStore } from './backend/mediaStore';
 import type { DateTimePickerProps } from './device/dateTimePicker';
 import type { FileStore } from './device/fileStore';
+import type { PdfService } from './device/pdf';
 import type { PositionReader } from './device/position';
 import type { PushService } from './device/pushService';
 
 /** The parts of the phone that have a second implementation. */
 export interface DeviceServices {
   fileStore: FileStore;
+  pdfService: PdfService;
   readPosition: PositionReader;
   openSettings: () => Promise<void>;
   setFullBrightness: (isEnabled: boolean) => Promise<void>;

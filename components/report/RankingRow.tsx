@@ -1,0 +1,68 @@
+import type { ReportTotals } from '@saltchuck/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { radii, spacing } from '@/constants/theme';
+import { formatCount, formatKeptAndReleased } from '@/locales/formatReport';
+
+import { SERIES_COLORS } from './seriesColors';
+
+const BAR_HEIGHT = 6;
+const DISPOSITIONS = ['kept', 'released'] as const;
+
+interface StackedBarProps {
+  totals: ReportTotals;
+  /** The total that fills the whole width. */
+  maxTotal: number;
+}
+
+function StackedBar({ totals, maxTotal }: StackedBarProps): ReactElement {
+  return (
+    <Row gap="xxs" style={{ width: `${(100 * totals.total) / maxTotal}%` }}>
+      {DISPOSITIONS.filter((disposition) => totals[disposition] > 0).map((disposition) => (
+        <View
+          key={disposition}
+          style={[
+            styles.segment,
+            { flex: totals[disposition], backgroundColor: SERIES_COLORS[disposition] },
+          ]}
+        />
+      ))}
+    </Row>
+  );
+}
+
+interface RankingRowProps extends StackedBarProps {
+  picture: ReactElement;
+  name: string;
+}
+
+export function RankingRow({ picture, name, totals, maxTotal }: RankingRowProps): ReactElement {
+  const { t } = useTranslation();
+  const description = t('common.labelWithValue', {
+    label: name,
+    value: formatKeptAndReleased(totals),
+  });
+  return (
+    <Row accessible role="img" aria-label={description} gap="md" style={styles.row}>
+      {picture}
+      <Column fill gap="sm">
+        <Row wrap gap="xs" align="baseline" justify="space-between">
+          <Text variant="strong">{name}</Text>
+          <Text variant="strong">
+            {formatCount(totals.total)} <Text variant="footnote">{t('report.caught')}</Text>
+          </Text>
+        </Row>
+        <StackedBar totals={totals} maxTotal={maxTotal} />
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 60, padding: spacing.sm, paddingRight: spacing.row },
+  segment: { minWidth: BAR_HEIGHT, height: BAR_HEIGHT, borderRadius: radii.full },
+});

@@ -1,0 +1,7 @@
+import { colors } from '@/constants/theme';
+
+export const SERIES_COLORS = {
+  kept: colors.primary,
+  released: colors.info,
+  empty: colors.surfaceHigh,
+};

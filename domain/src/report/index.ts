@@ -1,0 +1,3 @@
+export * from './catchReport';
+export * from './chartLayout';
+export * from './filterOptions';

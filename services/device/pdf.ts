@@ -1,0 +1,36 @@
+import { File } from 'expo-file-system';
+import { printToFileAsync, type FilePrintOptions } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+const MARGIN_PT = 40;
+
+export const PAGE_STYLE = `<style>@page { size: letter; margin: ${MARGIN_PT}pt }</style>`;
+
+export interface PdfService {
+  /** Prints `html` on Letter pages with margins, and leaves no file behind. */
+  renderPdf(html: string): Promise<Uint8Array>;
+  /** Resolves when the share sheet closes. The receiving app can read `fileUri` after that. */
+  sharePdf(fileUri: string, title: string): Promise<void>;
+}
+
+/** expo-print takes page margins from an option on iOS, and from CSS on Android. */
+function getPrintOptions(html: string): FilePrintOptions {
+  const margins = { top: MARGIN_PT, right: MARGIN_PT, bottom: MARGIN_PT, left: MARGIN_PT };
+  return Platform.OS === 'ios' ? { html, margins } : { html: html + PAGE_STYLE, textZoom: 100 };
+}
+
+export const devicePdfService: PdfService = {
+  async renderPdf(html) {
+    const { uri } = await printToFileAsync(getPrintOptions(html));
+    const cacheFile = new File(uri);
+    try {
+      return await cacheFile.bytes();
+    } finally {
+      cacheFile.delete();
+    }
+  },
+
+  sharePdf: (fileUri, title) =>
+    shareAsync(fileUri, { dialogTitle: title, mimeType: 'application/pdf', UTI: 'com.adobe.pdf' }),
+};
