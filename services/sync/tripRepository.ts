@@ -6,7 +6,7 @@ import type { ValueStorage } from '../storage/valueStorage';
 
 export const TRIP_KEY_PREFIX = 'trips/';
 
-export type EntryUpdate = (entry: TripEntry) => TripEntry;
+type EntryUpdate = (entry: TripEntry) => TripEntry;
 
 /** The stored trips, one key each. Updates run one at a time and show only once written. */
 export interface TripRepository {

@@ -22,7 +22,7 @@ interface Logbook {
   catches: CatchVersion[];
 }
 
-export interface MemoryLogbookRemote extends LogbookRemote {
+interface MemoryLogbookRemote extends LogbookRemote {
   /** A transaction that writes a record with one of these ids is refused. */
   refusedIds: Set<string>;
   readLogbook(userId: string): Logbook;

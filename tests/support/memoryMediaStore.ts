@@ -1,6 +1,6 @@
 import type { MediaStore } from '@/services/backend/mediaStore';
 
-export interface MemoryMediaStore extends MediaStore {
+interface MemoryMediaStore extends MediaStore {
   fileByKey: Map<string, Uint8Array>;
 }
 

@@ -1,4 +1,4 @@
-export type LogbookErrorReason = 'tripNotFound' | 'tripSubmitted' | 'tripHasConflict';
+type LogbookErrorReason = 'tripNotFound' | 'tripSubmitted' | 'tripHasConflict';
 
 export class LogbookError extends Error {
   readonly reason: LogbookErrorReason;
