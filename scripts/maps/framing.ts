@@ -8,10 +8,12 @@ import { ZoneRaster } from './zoneRaster';
 
 const MAP_HEIGHT_PIXELS = 2600;
 const THUMBNAIL_SIZE_PIXELS = 240;
-const MIN_ASPECT_RATIO = 1.2;
-const MAX_ASPECT_RATIO = 1.5;
-const MAP_FILL_RATIO = 0.86;
-const THUMBNAIL_FILL_RATIO = 0.88;
+const MAX_FILL_RATIO = 0.88;
+const MIN_WIDTH_METRES = 38_000;
+const FIRST_OFFSHORE_AREA = 101;
+
+/** Keeps part of the coast visible on the maps of offshore areas. */
+const OFFSHORE_MARGIN_METRES = 24_000;
 
 export interface Frame {
   viewport: Viewport;
@@ -34,16 +36,28 @@ export async function measureWaterBounds(area: Zone): Promise<Bounds> {
   return getBounds(viewport, topLeft, bottomRight);
 }
 
-export function createMapFrame(waterBounds: Bounds): Frame {
-  const aspectRatio = Math.min(MAX_ASPECT_RATIO, Math.max(MIN_ASPECT_RATIO, getAspectRatio(waterBounds)));
-  const pixelSize = { width: Math.round(MAP_HEIGHT_PIXELS / aspectRatio), height: MAP_HEIGHT_PIXELS };
-  const height = (MAP_WIDTH * pixelSize.height) / pixelSize.width;
-  return { viewport: createViewport(waterBounds, height, MAP_FILL_RATIO), pixelSize };
+/** Ranges from 1 (square) for wide areas to 1.5 (portrait) for tall areas. */
+function getMapAspectRatio(waterBounds: Bounds): number {
+  return Math.min(1.5, Math.max(1, 0.8 + getAspectRatio(waterBounds) / 2));
 }
 
-export function createThumbnailFrame(waterBounds: Bounds): Frame {
-  return {
-    viewport: createViewport(waterBounds, MAP_WIDTH, THUMBNAIL_FILL_RATIO),
-    pixelSize: { width: THUMBNAIL_SIZE_PIXELS, height: THUMBNAIL_SIZE_PIXELS },
-  };
+function createFrame(area: Zone, waterBounds: Bounds, pixelSize: Size): Frame {
+  const height = (MAP_WIDTH * pixelSize.height) / pixelSize.width;
+  const fittedWidthMetres = createViewport(waterBounds, height, 1).metresPerPoint * MAP_WIDTH;
+  const marginMetres = area.properties.area >= FIRST_OFFSHORE_AREA ? OFFSHORE_MARGIN_METRES : 0;
+  const widthMetres = Math.max(MIN_WIDTH_METRES, fittedWidthMetres + 2 * marginMetres);
+  const fillRatio = Math.min(MAX_FILL_RATIO, fittedWidthMetres / widthMetres);
+  return { viewport: createViewport(waterBounds, height, fillRatio), pixelSize };
+}
+
+export function createMapFrame(area: Zone, waterBounds: Bounds): Frame {
+  const width = Math.round(MAP_HEIGHT_PIXELS / getMapAspectRatio(waterBounds));
+  return createFrame(area, waterBounds, { width, height: MAP_HEIGHT_PIXELS });
+}
+
+export function createThumbnailFrame(area: Zone, waterBounds: Bounds): Frame {
+  return createFrame(area, waterBounds, {
+    width: THUMBNAIL_SIZE_PIXELS,
+    height: THUMBNAIL_SIZE_PIXELS,
+  });
 }

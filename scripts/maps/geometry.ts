@@ -17,6 +17,12 @@ export function getDistance([startX, startY]: Point, [endX, endY]: Point): numbe
   return Math.hypot(endX - startX, endY - startY);
 }
 
+export function getCentroid(points: Point[]): Point {
+  const getMean = (axis: 0 | 1) =>
+    points.reduce((sum, point) => sum + point[axis], 0) / points.length;
+  return [getMean(0), getMean(1)];
+}
+
 /** Moves a point by `distance` in the direction `angle` (degrees clockwise from the x axis). */
 export function translatePoint([x, y]: Point, angle: number, distance: number): Point {
   const radians = (angle * Math.PI) / 180;
@@ -67,7 +73,9 @@ export function hasIntersection(first: Box, second: Box): boolean {
   return [first.angle, first.angle + 90, second.angle, second.angle + 90].every((axisAngle) => {
     const [axisX, axisY] = translatePoint([0, 0], axisAngle, 1);
     const separation = Math.abs(deltaX * axisX + deltaY * axisY);
-    return separation < getProjectedRadius(first, axisAngle) + getProjectedRadius(second, axisAngle);
+    return (
+      separation < getProjectedRadius(first, axisAngle) + getProjectedRadius(second, axisAngle)
+    );
   });
 }
 

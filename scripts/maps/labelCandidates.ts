@@ -50,7 +50,10 @@ export function createLeaderLabels(text: TextOutline, start: Point, length: numb
 }
 
 /** Selects the first `maxCount` anchors that are at least `minSpacing` apart. */
-export function selectAnchors(anchors: Anchor[], maxCount: number, minSpacing: number): Anchor[] {
+export function selectAnchors(
+  anchors: Anchor[],
+  { maxCount, minSpacing }: { maxCount: number; minSpacing: number },
+): Anchor[] {
   const selected: Anchor[] = [];
   for (const anchor of anchors) {
     if (selected.length === maxCount) break;

@@ -1,13 +1,8 @@
-import { padBox } from './geometry';
-import type { LabelContext, MapLabel } from './labelCandidates';
+import type { LabelContext, MapLabel, MapLabelRequest } from './labelCandidates';
 import { placeLabels } from './labelPlacement';
-import {
-  createIslandRequests,
-  createLandmarkRequests,
-  createPrimaryTownRequests,
-  createSecondaryTownRequests,
-} from './landLabels';
+import { createIslandRequests, createRegionRequests } from './landLabels';
 import { getOtherAreas, getSubareas, type Zone } from './mapData';
+import { createLandmarkRequests, createTownRequests } from './pointLabels';
 import { createScaleBar } from './scaleBar';
 import { COLORS } from './style';
 import type { Viewport } from './viewport';
@@ -15,7 +10,22 @@ import { createWaterRequests } from './waterLabels';
 import { createNeighbourRequests, createSubareaRequests } from './zoneLabels';
 import { LAND_ID, ZoneRaster } from './zoneRaster';
 
-const SCALE_BAR_PADDING = 4;
+/** In descending order of priority. */
+function createRequests(context: LabelContext): MapLabelRequest[] {
+  const townRequests = createTownRequests(context);
+  const landmarkRequests = createLandmarkRequests(context);
+  return [
+    ...townRequests.major,
+    ...createSubareaRequests(context),
+    ...createNeighbourRequests(context),
+    ...townRequests.minor,
+    ...createIslandRequests(context),
+    ...landmarkRequests.major,
+    ...createWaterRequests(context),
+    ...createRegionRequests(context),
+    ...landmarkRequests.minor,
+  ];
+}
 
 /** The colour that covers most of the label's box. */
 function getHaloColor({ raster, subareaIds }: LabelContext, { box }: MapLabel): string {
@@ -29,7 +39,9 @@ function drawLabel({ text, box, marker, leaderLine }: MapLabel, haloColor: strin
       fill="${text.color}" stroke="${haloColor}" stroke-width="1.8" paint-order="stroke"/>`,
   ];
   if (leaderLine) {
-    elements.push(`<path d="M${leaderLine.join('L')}" stroke="${text.color}" stroke-width="0.45"/>`);
+    elements.push(
+      `<path d="M${leaderLine.join('L')}" stroke="${text.color}" stroke-width="0.45"/>`,
+    );
   }
   if (marker) {
     const [x, y] = marker.center;
@@ -48,20 +60,6 @@ export async function drawLabels(area: Zone, viewport: Viewport): Promise<string
     raster: await ZoneRaster.render(viewport, [...getOtherAreas(area), ...subareas]),
   };
   const scaleBar = createScaleBar(viewport);
-  const requestsByPriority = [
-    ...createPrimaryTownRequests(context),
-    ...createSubareaRequests(context),
-    ...createNeighbourRequests(context),
-    ...createSecondaryTownRequests(context),
-    ...createIslandRequests(context),
-    ...createWaterRequests(context),
-    ...createLandmarkRequests(context),
-  ];
-  const { labels, omittedIds } = placeLabels(requestsByPriority, viewport, [padBox(scaleBar.box, SCALE_BAR_PADDING)]);
-
-  const omittedSubareaIds = omittedIds.filter((id) => context.subareaIds.includes(id));
-  if (omittedSubareaIds.length > 0) {
-    console.warn(`No valid label candidate for subareas ${omittedSubareaIds.join(', ')}`);
-  }
+  const { labels } = placeLabels(createRequests(context), viewport, [scaleBar.box]);
   return [...labels.map((label) => drawLabel(label, getHaloColor(context, label))), scaleBar.svg];
 }

@@ -55,7 +55,13 @@ describe('placeLabels', () => {
   it('rejects a candidate whose leader line crosses a placed label', () => {
     const requests = [
       createRequest('Nanaimo', { box: createBox(50, 50) }),
-      createRequest('17-14', { box: createBox(50, 90), leaderLine: [[50, 20], [50, 84]] }),
+      createRequest('17-14', {
+        box: createBox(50, 90),
+        leaderLine: [
+          [50, 20],
+          [50, 84],
+        ],
+      }),
     ];
 
     expect(placeLabels(requests, CANVAS).omittedIds).toEqual(['17-14']);
@@ -76,7 +82,27 @@ describe('placeLabels', () => {
       { ...createRequest('17-14', { box: createBox(50, 50) }), reservedBox: createBox(50, 50) },
     ];
 
-    expect(getPlacedCenters(requests)).toEqual([[50, 90], [50, 50]]);
+    expect(getPlacedCenters(requests)).toEqual([
+      [50, 90],
+      [50, 50],
+    ]);
+  });
+
+  it('raises the priority of a required label that would be omitted', () => {
+    const requests = [
+      createRequest('Nanaimo', { box: createBox(50, 50) }),
+      { ...createRequest('17-14', { box: createBox(60, 50) }), isRequired: true },
+    ];
+
+    expect(placeLabels(requests, CANVAS).omittedIds).toEqual(['Nanaimo']);
+  });
+
+  it('throws when a required label has no valid candidate', () => {
+    const request = { ...createRequest('17-14', { box: createBox(0, 0) }), isRequired: true };
+
+    expect(() => placeLabels([request], CANVAS)).toThrow(
+      'No valid candidate for required labels: 17-14',
+    );
   });
 
   it('accepts parallel rotated labels whose axis-aligned bounds overlap', () => {

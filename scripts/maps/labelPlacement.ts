@@ -11,6 +11,7 @@ import {
 
 const TEXT_PADDING = 1.3;
 const CANVAS_MARGIN = 6;
+const MAX_ATTEMPT_COUNT = 10;
 
 /** One possible position of a label. */
 export interface Candidate {
@@ -25,6 +26,7 @@ export interface LabelRequest<T extends Candidate> {
   candidates: T[];
   /** Space that labels of a higher priority must leave free for this label. */
   reservedBox?: Box;
+  isRequired?: boolean;
 }
 
 export interface Placement<T extends Candidate> {
@@ -50,14 +52,10 @@ function hasCollision(candidate: Candidate, obstacles: Box[]): boolean {
   );
 }
 
-/**
- * Greedy placement. `requests` is in descending order of priority, and each request gets its first
- * candidate that is inside `canvas` and collides with no obstacle, placed label or reservation.
- */
-export function placeLabels<T extends Candidate>(
+function placeLabelsInOrder<T extends Candidate>(
   requests: LabelRequest<T>[],
   canvas: Size,
-  fixedObstacles: Box[] = [],
+  fixedObstacles: Box[],
 ): Placement<T> {
   const placement: Placement<T> = { labels: [], omittedIds: [] };
   requests.forEach((request, index) => {
@@ -73,4 +71,30 @@ export function placeLabels<T extends Candidate>(
     else placement.omittedIds.push(request.id);
   });
   return placement;
+}
+
+/**
+ * Greedy placement. `requests` is in descending order of priority, and each request gets its first
+ * candidate that is inside `canvas` and collides with no obstacle, placed label or reservation.
+ * When a required label is omitted, the placement restarts with that label first.
+ *
+ * @throws If a required label is still omitted after MAX_ATTEMPT_COUNT attempts.
+ */
+export function placeLabels<T extends Candidate>(
+  requests: LabelRequest<T>[],
+  canvas: Size,
+  fixedObstacles: Box[] = [],
+): Placement<T> {
+  let orderedRequests = requests;
+  let failedRequests: LabelRequest<T>[] = [];
+  for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt++) {
+    const placement = placeLabelsInOrder(orderedRequests, canvas, fixedObstacles);
+    failedRequests = requests.filter(
+      ({ id, isRequired }) => isRequired && placement.omittedIds.includes(id),
+    );
+    if (failedRequests.length === 0) return placement;
+    orderedRequests = [...new Set([...failedRequests, ...orderedRequests])];
+  }
+  const failedIds = failedRequests.map(({ id }) => id).join(', ');
+  throw new Error(`No valid candidate for required labels: ${failedIds}`);
 }

@@ -1,6 +1,8 @@
 import { bbox } from '@turf/bbox';
 
-import { centrelines, land } from './mapData';
+import { drawCentrelines } from './centrelineLayer';
+import { land, type Zone } from './mapData';
+import { COLORS } from './style';
 import { drawBackground } from './svg';
 import { getBounds, type Viewport } from './viewport';
 
@@ -22,27 +24,24 @@ function getLandPathData(viewport: Viewport): string {
   return viewport.getPathData({ type: 'MultiPolygon', coordinates });
 }
 
-function drawCentrelines(viewport: Viewport, color: string, extraWidth: number): string {
-  return centrelines
-    .map(({ positions, widthMetres }) => {
-      const pathData = viewport.getPathData({ type: 'LineString', coordinates: positions });
-      const width = widthMetres / viewport.metresPerPoint + extraWidth;
-      return `<path d="${pathData}" stroke="${color}" stroke-width="${width}"/>`;
-    })
-    .join('');
+/** Draws the land with the centrelines masked out, so that lower layers show through as water. */
+export function drawLand(viewport: Viewport, color: string): string {
+  return `<defs><path id="land" d="${getLandPathData(viewport)}" fill-rule="evenodd"/></defs>
+    <mask id="land-mask">
+      ${drawBackground(viewport, 'white')}${drawCentrelines(viewport, 'black')}
+    </mask>
+    <use href="#land" fill="${color}" mask="url(#land-mask)"/>`;
 }
 
-/** Draws the land with the centrelines masked out, so that lower layers show through as water. */
-export function drawLand(viewport: Viewport, fillColor: string, coastlineColor = 'none'): string {
-  return `<mask id="land-mask">
-      ${drawBackground(viewport, 'white')}${drawCentrelines(viewport, 'black', 0)}
-    </mask>
-    <clipPath id="land-clip"><use href="#land"/></clipPath>
+/** Draws the coastline, highlighted inside `area`. References the definitions of `drawLand`. */
+export function drawCoastline(viewport: Viewport, area: Zone): string {
+  const strokeCoastline = (color: string) =>
+    `<use href="#land" stroke="${color}" stroke-width="${COASTLINE_WIDTH}"/>
+    <g clip-path="url(#land-clip)">${drawCentrelines(viewport, color, 2 * COASTLINE_WIDTH)}</g>`;
+  return `<clipPath id="land-clip"><use href="#land"/></clipPath>
+    <clipPath id="area-clip"><path d="${viewport.getPathData(area)}"/></clipPath>
     <g mask="url(#land-mask)">
-      <path id="land" d="${getLandPathData(viewport)}" fill="${fillColor}" fill-rule="evenodd"
-        stroke="${coastlineColor}" stroke-width="${COASTLINE_WIDTH}"/>
-      <g clip-path="url(#land-clip)">
-        ${drawCentrelines(viewport, coastlineColor, 2 * COASTLINE_WIDTH)}
-      </g>
+      ${strokeCoastline(COLORS.coastline)}
+      <g clip-path="url(#area-clip)">${strokeCoastline(COLORS.areaCoastline)}</g>
     </g>`;
 }

@@ -15,7 +15,13 @@ export interface NamedPosition {
   position: Position;
 }
 
-export interface Town extends NamedPosition {
+export interface Region {
+  name: string;
+  /** Label positions in descending order of preference. */
+  positions: Position[];
+}
+
+export interface PointOfInterest extends NamedPosition {
   isMajor: boolean;
 }
 
@@ -24,11 +30,12 @@ export interface WaterBody {
   subareaIds: string[];
 }
 
-/** Tidal water that the coastline data lacks. */
+export type CentrelineVertex = [longitude: number, latitude: number, widthMetres: number];
+
+/** Tidal water that the coastline data lacks. The vertices are model-estimated. */
 export interface Centreline {
   name: string;
-  widthMetres: number;
-  positions: Position[];
+  vertices: CentrelineVertex[];
 }
 
 export const CONTENT_DIRECTORY = path.resolve(__dirname, '../../content');
@@ -43,7 +50,10 @@ function readZones(fileName: string): Zone[] {
 }
 
 function readLand(): MultiPolygon {
-  const topology = readJson<Topology<{ land: TopoMultiPolygon }>>(DATA_DIRECTORY, 'coastline.topojson');
+  const topology = readJson<Topology<{ land: TopoMultiPolygon }>>(
+    DATA_DIRECTORY,
+    'coastline.topojson',
+  );
   return feature(topology, topology.objects.land).geometry;
 }
 
@@ -51,8 +61,9 @@ export const areas = readZones('areas.geojson');
 export const land = readLand();
 export const centrelines = readJson<Centreline[]>(DATA_DIRECTORY, 'centrelines.json');
 export const islands = readJson<NamedPosition[]>(DATA_DIRECTORY, 'islands.json');
-export const landmarks = readJson<NamedPosition[]>(DATA_DIRECTORY, 'landmarks.json');
-export const towns = readJson<Town[]>(DATA_DIRECTORY, 'towns.json');
+export const landmarks = readJson<PointOfInterest[]>(DATA_DIRECTORY, 'landmarks.json');
+export const regions = readJson<Region[]>(DATA_DIRECTORY, 'regions.json');
+export const towns = readJson<PointOfInterest[]>(DATA_DIRECTORY, 'towns.json');
 export const waterBodies = readJson<WaterBody[]>(DATA_DIRECTORY, 'waterBodies.json');
 const subareas = readZones('subareas.geojson');
 

@@ -2,7 +2,7 @@ import type { Sharp } from 'sharp';
 
 import type { Frame } from './framing';
 import { drawLabels } from './labelLayer';
-import { drawLand } from './landLayer';
+import { drawCoastline, drawLand } from './landLayer';
 import { getOtherAreas, getSubareas, type Zone } from './mapData';
 import { COLORS } from './style';
 import { drawBackground, rasterizeSvg } from './svg';
@@ -23,12 +23,15 @@ export async function renderMap(area: Zone, { viewport, pixelSize }: Frame): Pro
     drawBackground(viewport, COLORS.water),
     fillZone(viewport, area, COLORS.areaFill),
     strokeZones(viewport, getOtherAreas(area), COLORS.neighbourBoundary, 0.6),
-    strokeZones(viewport, getSubareas(area), COLORS.subareaLine, 0.6),
+    strokeZones(viewport, getSubareas(area), COLORS.subareaLine, 0.7),
     strokeZones(viewport, [area], COLORS.areaBoundary, 1.8),
-    drawLand(viewport, COLORS.land, COLORS.coastline),
+    drawLand(viewport, COLORS.land),
+    drawCoastline(viewport, area),
     ...(await drawLabels(area, viewport)),
   ];
-  return rasterizeSvg(elements, viewport, pixelSize).removeAlpha().webp({ quality: 84, smartSubsample: true });
+  return rasterizeSvg(elements, viewport, pixelSize)
+    .removeAlpha()
+    .webp({ quality: 80, smartSubsample: true });
 }
 
 export function renderThumbnail(area: Zone, { viewport, pixelSize }: Frame): Sharp {
@@ -38,5 +41,7 @@ export function renderThumbnail(area: Zone, { viewport, pixelSize }: Frame): Sha
     strokeZones(viewport, [area], COLORS.areaBoundary, 7),
     drawLand(viewport, COLORS.thumbnailLand),
   ];
-  return rasterizeSvg(elements, viewport, pixelSize).removeAlpha().webp({ quality: 78, smartSubsample: true });
+  return rasterizeSvg(elements, viewport, pixelSize)
+    .removeAlpha()
+    .webp({ quality: 78, smartSubsample: true });
 }

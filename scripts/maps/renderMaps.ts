@@ -38,9 +38,9 @@ function saveBounds(areaId: string, bounds: Bounds): void {
 async function renderArea(area: Zone): Promise<void> {
   const { id } = area.properties;
   const waterBounds = await measureWaterBounds(area);
-  const mapFrame = createMapFrame(waterBounds);
+  const mapFrame = createMapFrame(area, waterBounds);
   const map = await renderMap(area, mapFrame);
-  const thumbnail = renderThumbnail(area, createThumbnailFrame(waterBounds));
+  const thumbnail = renderThumbnail(area, createThumbnailFrame(area, waterBounds));
 
   const { size } = await map.toFile(path.join(OUTPUT_DIRECTORY, `${id}.webp`));
   await thumbnail.toFile(path.join(OUTPUT_DIRECTORY, `${id}-thumbnail.webp`));

@@ -17,6 +17,7 @@ export interface Bounds {
 export interface Viewport extends Size {
   project(position: Position): Point;
   unproject(point: Point): Position;
+  contains(position: Position): boolean;
   getPathData(geometry: GeoPermissibleObjects): string;
   /** At the latitude of the canvas centre. */
   metresPerPoint: number;
@@ -31,7 +32,11 @@ function projectToUnit(position: Position): Point {
 function getUnitExtent({ west, south, east, north }: Bounds): Size & { center: Point } {
   const [left, top] = projectToUnit([west, north]);
   const [right, bottom] = projectToUnit([east, south]);
-  return { center: [(left + right) / 2, (top + bottom) / 2], width: right - left, height: bottom - top };
+  return {
+    center: [(left + right) / 2, (top + bottom) / 2],
+    width: right - left,
+    height: bottom - top,
+  };
 }
 
 /** Projected height divided by projected width. */
@@ -63,6 +68,10 @@ export function createViewport(bounds: Bounds, height: number, fillRatio: number
     height,
     project,
     unproject: (point) => mercator.invert?.(point) as Position,
+    contains(position) {
+      const [x, y] = project(position);
+      return x >= 0 && x <= MAP_WIDTH && y >= 0 && y <= height;
+    },
     getPathData: (geometry) => pathGenerator(geometry) ?? '',
     metresPerPoint: EARTH_RADIUS_METRES / Math.cosh(extent.center[1]) / scale,
   };

@@ -37,7 +37,8 @@ export class ZoneRaster {
       '<g shape-rendering="crispEdges">',
       drawBackground(viewport, encodeId(UNZONED_WATER_ID)),
       ...zones.map(
-        (zone) => `<path d="${viewport.getPathData(zone)}" fill="${encodeId(zone.properties.id)}"/>`,
+        (zone) =>
+          `<path d="${viewport.getPathData(zone)}" fill="${encodeId(zone.properties.id)}"/>`,
       ),
       drawLand(viewport, encodeId(LAND_ID)),
       '</g>',
@@ -55,9 +56,19 @@ export class ZoneRaster {
 
   /** The fraction of `box`, from 0 to 1, that lies on any of `ids`. */
   getCoverage(box: Box, ids: string[]): number {
+    const sampledIds = this.sampleIds(box);
+    return sampledIds.filter((id) => ids.includes(id)).length / sampledIds.length;
+  }
+
+  /** Whether `box` covers the water of more than one zone, and therefore a boundary line. */
+  crossesBoundary(box: Box): boolean {
+    return new Set(this.sampleIds(box).filter((id) => id !== LAND_ID)).size > 1;
+  }
+
+  private sampleIds(box: Box): string[] {
     const countSamples = (length: number) => 2 + Math.floor(length / SAMPLE_SPACING);
-    const samples = sampleBox(box, countSamples(box.width), countSamples(box.height));
-    return samples.filter((point) => ids.includes(this.getId(point))).length / samples.length;
+    const points = sampleBox(box, countSamples(box.width), countSamples(box.height));
+    return points.map((point) => this.getId(point));
   }
 
   private getId([x, y]: Point): string {
@@ -75,7 +86,8 @@ export class ZoneRaster {
       const column = cellIndex % this.columnCount;
       const row = Math.floor(cellIndex / this.columnCount);
       const tileKey =
-        Math.floor(row / ANCHOR_TILE_CELLS) * this.columnCount + Math.floor(column / ANCHOR_TILE_CELLS);
+        Math.floor(row / ANCHOR_TILE_CELLS) * this.columnCount +
+        Math.floor(column / ANCHOR_TILE_CELLS);
       const clearance = (distances[cellIndex] ?? 0) / CELLS_PER_POINT;
       const anchors = anchorsByTile[idIndex];
       if (anchors && clearance > (anchors.get(tileKey)?.clearance ?? 0)) {
