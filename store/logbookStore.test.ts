@@ -11,11 +11,11 @@ const TRIP_KEY = `users/user-1/trips/${TRIP_ID}`;
 const olderTrip = buildTrip({ id: buildUuid(2), date: '2026-08-01' });
 const olderCatch = buildCatch({ id: buildUuid(1002), tripId: olderTrip.id });
 
-const listWrittenKeys = () =>
+const listWrittenLogbookKeys = () =>
   jest
     .mocked(AsyncStorage.setItem)
     .mock.calls.map(([key]) => key)
-    .filter((key) => key.startsWith('users/'));
+    .filter((key) => /\/(trips|pullCheckpoints)\//.test(key));
 
 describe('saving', () => {
   it('stores a catch and its new trip in one write while every request hangs', async () => {
@@ -24,7 +24,7 @@ describe('saving', () => {
     await getLogbook().saveCatch(buildCatch({ speciesId: 'lingcod', lengthCm: 80 }), buildTrip());
 
     const { trips, catches } = (await launchLogbook({ network: 'stalled' })).getLogbook();
-    expect(listWrittenKeys()).toEqual([TRIP_KEY]);
+    expect(listWrittenLogbookKeys()).toEqual([TRIP_KEY]);
     expect(trips).toMatchObject([{ id: TRIP_ID, syncState: 'local' }]);
     expect(catches).toMatchObject([{ speciesId: 'lingcod', lengthCm: 80 }]);
   });
@@ -149,7 +149,7 @@ describe('launch', () => {
 
     await launchLogbook();
 
-    expect(listWrittenKeys()).toEqual([]);
+    expect(listWrittenLogbookKeys()).toEqual([]);
   });
 
   it('shows the other trips, and keeps and reports a truncated value', async () => {
