@@ -98,3 +98,10 @@ export async function setPosition(page: Page, position: PositionResult): Promise
   await page.evaluate(([key, value]) => sessionStorage.setItem(key, value), entry);
   await moveAppToForeground(page);
 }
+
+export async function scrollToText(page: Page, text: string | RegExp): Promise<void> {
+  await getVisibleText(page, text).evaluate((element: HTMLElement) => {
+    element.style.scrollMarginTop = '16px';
+    element.scrollIntoView();
+  });
+}
