@@ -1,13 +1,18 @@
 import {
   findClosures,
+  measureClosureDistances,
   type Closure,
   type LocationClosures,
   type LocationQuery,
+  type NearbyClosure,
 } from '@saltchuck/domain';
 import { useMemo } from 'react';
 
 import { useContent } from './useContent';
+import { usePositionFix } from './usePosition';
 import { useDeviceStore } from './useStores';
+
+const MAX_DISTANCE_KM = 100;
 
 export function useClosures({ areaId, subareaId, date }: LocationQuery): LocationClosures {
   const content = useContent();
@@ -21,4 +26,14 @@ export function useClosures({ areaId, subareaId, date }: LocationQuery): Locatio
 export function useNewClosureCount(closures: Closure[]): number {
   const newClosureIds = useDeviceStore('content', (state) => state.release?.newClosureIds);
   return closures.filter(({ id }) => newClosureIds?.includes(id)).length;
+}
+
+/** Measures from the device to `closures`, nearest first. Empty when the device is far from them. */
+export function useClosureDistances(closures: Closure[]): NearbyClosure[] {
+  const content = useContent();
+  const fix = usePositionFix();
+  return useMemo(
+    () => (fix ? measureClosureDistances(content, closures, fix, MAX_DISTANCE_KM) : []),
+    [content, closures, fix],
+  );
 }

@@ -6,6 +6,7 @@ import { StaleContentNotice } from '@/components/content/StaleContentNotice';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { QuickActions } from '@/components/home/QuickActions';
 import { HomeLicenceCard } from '@/components/licence/HomeLicenceCard';
+import { NearbyClosures } from '@/components/regulations/NearbyClosures';
 import { Screen } from '@/components/ui/Screen';
 import { WeatherStrip } from '@/components/weather/WeatherStrip';
 import { useHolderName } from '@/hooks/useHolderName';
@@ -24,6 +25,7 @@ export default function HomeRoute(): ReactElement {
       <QuickActions />
       {isSignedIn && <SignInRequiredNotice />}
       <StaleContentNotice />
+      <NearbyClosures />
       <WeatherStrip />
     </Screen>
   );

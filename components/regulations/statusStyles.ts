@@ -25,3 +25,14 @@ export const STATUS_STYLES: Record<StatusType, StatusStyle> = {
   varies: { tone: 'warning', icon: 'map-marker-multiple' },
   noRule: { tone: 'neutral', icon: 'help-circle' },
 };
+
+/** The states in which no area is detected. */
+export const POSITION_STYLES = {
+  notAsked: { tone: 'primary', icon: 'map-marker-radius' },
+  locating: { tone: 'primary', icon: 'map-marker-radius' },
+  denied: { tone: 'neutral', icon: 'crosshairs-off' },
+  disabled: { tone: 'neutral', icon: 'crosshairs-off' },
+  noFix: { tone: 'warning', icon: 'crosshairs-question' },
+  outside: { tone: 'info', icon: 'map-marker-off' },
+} as const satisfies Record<string, StatusStyle>;
+export type UndetectedStatus = keyof typeof POSITION_STYLES;

@@ -1,5 +1,6 @@
 import { groupBy, sortBy } from 'es-toolkit/array';
 
+import { detectArea } from '../areas';
 import type { IsoDate, Position } from '../common';
 import { memoizeByIdentity } from '../common/memoize';
 import type { Closure, Content } from '../content';
@@ -40,5 +41,17 @@ export function findClosuresAtPosition(
 ): Closure[] {
   return findClosures(content, { areaId: query.areaId, date: query.date }).current.filter(
     (closure) => getClosureCoverage(content, closure, query, position) === 'covered',
+  );
+}
+
+/** Returns the subarea of `insidePosition`, or the closure's only subarea, or else its area. */
+export function getClosureLocation(
+  content: Content,
+  { areaId, subareaIds }: Closure,
+  insidePosition?: Position,
+): FishingLocation {
+  const detectedLocation = insidePosition && detectArea(content, insidePosition);
+  return (
+    detectedLocation ?? { areaId, subareaId: subareaIds?.length === 1 ? subareaIds[0] : undefined }
   );
 }

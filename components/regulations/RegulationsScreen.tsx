@@ -1,0 +1,49 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { StaleContentNotice } from '@/components/content/StaleContentNotice';
+import { TabHeader } from '@/components/ui/Header';
+import { Column } from '@/components/ui/Layout';
+import { Screen } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import { useContentRefresh } from '@/hooks/useContentRefresh';
+
+import { AreasByRegion, AreaSearchResults } from './AreaList';
+import { LastUpdated } from './LastUpdated';
+import { NearMeCard } from './NearMeCard';
+import { SaveMapsCard } from './SaveMapsCard';
+
+export function RegulationsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const refreshContent = useContentRefresh();
+  const [searchText, setSearchText] = useState('');
+  const isSearching = searchText.trim() !== '';
+
+  return (
+    <Screen
+      header={<TabHeader title={t('regulations.title')} subtitle={<LastUpdated />} />}
+      onRefresh={refreshContent}
+    >
+      <SearchField
+        label={t('regulations.search.label')}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      <StaleContentNotice />
+      {isSearching && (
+        <AreaSearchResults searchText={searchText} onClear={() => setSearchText('')} />
+      )}
+      {/* Stays mounted during a search, so that a running map download keeps its progress. */}
+      <Column gap="md" style={isSearching && styles.hidden}>
+        <NearMeCard />
+        <SaveMapsCard />
+      </Column>
+      {!isSearching && <AreasByRegion />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hidden: { display: 'none' },
+});

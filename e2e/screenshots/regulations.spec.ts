@@ -1,0 +1,97 @@
+import { expect, type Page } from '@playwright/test';
+
+import {
+  browseWithoutAccount,
+  disconnectBackend,
+  getVisibleText,
+  openTab,
+  pickDateTime,
+  pressButton,
+  setPosition,
+  test,
+} from '../support/app';
+import { captureScreen } from '../support/captureScreen';
+
+async function searchAreas(page: Page, text: string) {
+  await page.getByRole('textbox', { name: 'Search by area' }).fill(text);
+}
+
+async function openMap(page: Page) {
+  await pressButton(page, 'Open map');
+  await expect(page.getByRole('button', { name: 'Zoom in' })).toBeVisible();
+}
+
+test('from Home to the limits and the map', async ({ page }) => {
+  await browseWithoutAccount(page);
+  await captureScreen(page, 'home-closures');
+  await pressButton(page, /Five Finger Island/);
+  await expect(page.locator('[aria-label="Your position"]')).toBeAttached();
+  await captureScreen(page, 'closure');
+  await pressButton(page, 'Back');
+
+  await openTab(page, 'Regulations');
+  await expect(getVisibleText(page, 'Save all maps')).toBeVisible();
+  await captureScreen(page, 'regulations');
+
+  await pressButton(page, /Near me/);
+  await captureScreen(page, 'area');
+  await page.mouse.move(195, 500);
+  await page.mouse.wheel(0, 430);
+  await captureScreen(page, 'area-closures');
+  await page
+    .getByRole('button', { name: /^Chinook/ })
+    .first()
+    .click();
+  await expect(getVisibleText(page, /Next change/)).toBeInViewport();
+  await captureScreen(page, 'area-limits');
+
+  await openMap(page);
+  await captureScreen(page, 'map');
+  await page.mouse.click(195, 340);
+  await expect(getVisibleText(page, /See limits in/)).toBeVisible();
+  await captureScreen(page, 'map-selection');
+});
+
+test('search, subarea variants and another date', async ({ page }) => {
+  await browseWithoutAccount(page);
+  await openTab(page, 'Regulations');
+  await searchAreas(page, 'atlantis');
+  await captureScreen(page, 'regulations-no-match');
+  await searchAreas(page, 'port');
+  await captureScreen(page, 'regulations-search');
+
+  await searchAreas(page, 'victoria');
+  await pressButton(page, /^Area 19/);
+  await pickDateTime(page, 'Date', '2027-08-15');
+  await openMap(page);
+  await captureScreen(page, 'map-whole-area');
+  await pressButton(page, /^Close$/);
+  await captureScreen(page, 'area-other-date');
+  await pressButton(page, 'All limits');
+  await expect(page.getByRole('button', { name: /^Coho/ }).last()).toBeInViewport();
+  await captureScreen(page, 'area-variants');
+  await pressButton(page, /^Chinook/);
+  await captureScreen(page, 'area-variants-expanded');
+  await pressButton(page, /^Butter clam (Closed|Contaminated)/);
+  await captureScreen(page, 'area-bivalve');
+});
+
+test('area detection and offline states', async ({ page }) => {
+  await browseWithoutAccount(page);
+  await openTab(page, 'Regulations');
+  for (const status of ['notAsked', 'denied', 'noFix'] as const) {
+    await setPosition(page, { status });
+    await captureScreen(page, `regulations-${status}`);
+  }
+  await setPosition(page, { status: 'located', fix: { lat: 49.22, lon: -123.9, accuracyM: 1500 } });
+  await disconnectBackend(page);
+  await pressButton(page, /Save all maps/);
+  await expect(getVisibleText(page, /Some maps didn’t save/)).toBeVisible();
+  await captureScreen(page, 'regulations-uncertain');
+
+  await pressButton(page, /^Area 18/);
+  await captureScreen(page, 'area-offline');
+  await pressButton(page, 'Open map');
+  await expect(getVisibleText(page, 'This map isn’t saved yet')).toBeVisible();
+  await captureScreen(page, 'map-offline');
+});
