@@ -1,7 +1,8 @@
 import { getLicenceStatus, getSeason, type Licence } from '@saltchuck/domain';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { SignInRequiredNotice } from '@/components/account/SignInRequiredNotice';
 import { Button } from '@/components/ui/Button';
@@ -32,7 +33,13 @@ function SelectedLicenceScreen({ licence, licences }: SelectedLicenceScreenProps
   const today = useToday();
   const refreshLicence = useUserStore('licence', (state) => state.refreshLicence);
   const showToast = useDeviceStore('toast', (state) => state.showToast);
+  const scrollRef = useRef<ScrollView>(null);
   useFullBrightness();
+
+  // Adding and removing start at the bottom of the screen, and their result is at the top.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [licences.length]);
 
   async function refreshSelectedLicence(): Promise<void> {
     if (await refreshLicence(licence.id)) showToast(t('licence.refresh.done'));
@@ -50,7 +57,12 @@ function SelectedLicenceScreen({ licence, licences }: SelectedLicenceScreenProps
   );
 
   return (
-    <Screen header={<LicenceHeader />} footer={addButton} onRefresh={refreshSelectedLicence}>
+    <Screen
+      header={<LicenceHeader />}
+      footer={addButton}
+      scrollRef={scrollRef}
+      onRefresh={refreshSelectedLicence}
+    >
       <RevokedLicenceNotice />
       {licences.length > 1 && (
         <ChipGroup
@@ -77,7 +89,5 @@ export function LicenceScreen({ licenceId }: { licenceId?: string }): ReactEleme
   const licences = useLicences();
   const licence = licences.find(({ id }) => id === licenceId) ?? licences[0];
   if (!licence) return <NoLicenceScreen />;
-
-  // The key resets the scroll position after an addition or removal, which start at the bottom.
-  return <SelectedLicenceScreen key={licences.length} licence={licence} licences={licences} />;
+  return <SelectedLicenceScreen licence={licence} licences={licences} />;
 }

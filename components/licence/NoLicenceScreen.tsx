@@ -6,7 +6,7 @@ import { SignInRequiredNotice } from '@/components/account/SignInRequiredNotice'
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { useUserStore } from '@/hooks/useStores';
+import { useAppStore, useUserStore } from '@/hooks/useStores';
 
 import { LicenceHeader } from './LicenceHeader';
 
@@ -14,7 +14,7 @@ import { LicenceHeader } from './LicenceHeader';
 export function NoLicenceScreen(): ReactElement {
   const { t } = useTranslation();
   const restoreStatus = useUserStore('licence', (state) => state.restoreStatus);
-  const refreshLicences = useUserStore('licence', (state) => state.refresh);
+  const refreshStores = useAppStore((state) => state.refreshStores);
   if (restoreStatus === 'complete') return <Redirect href="/licence/add" />;
 
   return (
@@ -28,7 +28,7 @@ export function NoLicenceScreen(): ReactElement {
           picture="cloud-off-outline"
           title={t('licence.restoreFailed.title')}
           text={t('licence.restoreFailed.text')}
-          action={{ label: t('common.tryAgain'), onPress: refreshLicences }}
+          action={{ label: t('common.tryAgain'), onPress: refreshStores }}
         />
       )}
     </Screen>
