@@ -1,5 +1,6 @@
-import { router } from 'expo-router';
 import { useEffect } from 'react';
+
+import { openSurvey } from '@/services/device/navigation';
 
 import { useAppStore, useServices } from './useStores';
 
@@ -10,9 +11,8 @@ export function useReminderTaps(): void {
 
   useEffect(
     () =>
-      pushService.onTap(({ userId, message: { assignmentId } }) => {
-        if (userId !== signedInUserId) return;
-        router.navigate({ pathname: '/surveys/[assignmentId]', params: { assignmentId } });
+      pushService.onTap(({ userId, message }) => {
+        if (userId === signedInUserId) openSurvey(message.assignmentId);
       }),
     [pushService, signedInUserId],
   );

@@ -1,12 +1,13 @@
 import {
   addDays,
   getFisheryDate,
+  type IsoDate,
   type IsoInstant,
   type SurveyAssignment,
   type SurveyState,
 } from '@saltchuck/domain';
 
-import { formatDate, formatDateRange } from './formatDates';
+import { formatDate, formatDateRange, formatRelativeDate } from './formatDates';
 import { i18n } from './i18n';
 
 function isCalendarMonth({ periodStart, periodEnd }: SurveyAssignment): boolean {
@@ -37,6 +38,16 @@ export function formatSurveyTitle(survey: SurveyAssignment): string {
   return isCalendarMonth(survey)
     ? formatDate(survey.periodStart, 'monthYear')
     : formatDateRange(survey.periodStart, survey.periodEnd);
+}
+
+/** Formats the date that matters in `survey.state`, such as "Starts Mar 1" or "Due tomorrow". */
+export function formatSurveyKeyDate(
+  { state, periodStart, openAt, closeAt, submittedAt }: SurveyAssignment,
+  today: IsoDate,
+): string {
+  const instant = state === 'reportingActive' ? openAt : (submittedAt ?? closeAt);
+  const date = state === 'upcoming' ? periodStart : getFisheryDate(new Date(instant));
+  return i18n.t(`surveys.keyDates.${state}`, { date: formatRelativeDate(date, today) });
 }
 
 /** The text has no relative date, because it can be scheduled months before it appears. */

@@ -3,10 +3,12 @@ import type { ReactElement } from 'react';
 
 import { SignInRequiredNotice } from '@/components/account/SignInRequiredNotice';
 import { StaleContentNotice } from '@/components/content/StaleContentNotice';
+import { OverdueGuideLogNotice } from '@/components/guide/OverdueGuideLogNotice';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { QuickActions } from '@/components/home/QuickActions';
 import { HomeLicenceCard } from '@/components/licence/HomeLicenceCard';
 import { NearbyClosures } from '@/components/regulations/NearbyClosures';
+import { SurveyBanner } from '@/components/surveys/SurveyBanner';
 import { Screen } from '@/components/ui/Screen';
 import { WeatherStrip } from '@/components/weather/WeatherStrip';
 import { useHolderName } from '@/hooks/useHolderName';
@@ -25,7 +27,9 @@ export default function HomeRoute(): ReactElement {
       <QuickActions />
       {isSignedIn && <SignInRequiredNotice />}
       <StaleContentNotice />
+      {isSignedIn && <OverdueGuideLogNotice />}
       <NearbyClosures />
+      {isSignedIn && <SurveyBanner />}
       <WeatherStrip />
     </Screen>
   );

@@ -21,3 +21,11 @@ export class BackendError extends Error {
 export function getFailureReason(error: unknown): FailureReason {
   return error instanceof BackendError ? error.reason : 'unreachable';
 }
+
+/** Returns the reason of `error` when it is one of `reasons`, and otherwise `unreachable`. */
+export function matchFailureReason<Reason extends FailureReason>(
+  error: unknown,
+  reasons: readonly Reason[],
+): Reason | 'unreachable' {
+  return reasons.find((reason) => reason === getFailureReason(error)) ?? 'unreachable';
+}

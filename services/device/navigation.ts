@@ -5,3 +5,7 @@ export function navigateBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
 }
+
+export function openSurvey(assignmentId: string): void {
+  router.navigate({ pathname: '/surveys/[assignmentId]', params: { assignmentId } });
+}

@@ -41,6 +41,16 @@ export function prefillSurveyAnswers(
   return { hasFished: trips.length > 0 ? true : undefined, trips };
 }
 
+export function removeSurveyTrip(answers: SurveyAnswers, tripId: string): SurveyAnswers {
+  return { ...answers, trips: answers.trips.filter(({ id }) => id !== tripId) };
+}
+
+/** Adds `trip`, or replaces the one with its id. */
+export function setSurveyTrip({ trips }: SurveyAnswers, trip: SurveyTripAnswer): SurveyAnswers {
+  const tripById = new Map([...trips, trip].map((entry) => [entry.id, entry]));
+  return { hasFished: true, trips: sortBy([...tripById.values()], ['date']) };
+}
+
 export function findSurveyAnswersError({
   hasFished,
   trips,
@@ -51,11 +61,7 @@ export function findSurveyAnswersError({
 
 /** Returns the `trips` of a `submitSurvey` request. */
 export function getReportedTrips({ hasFished, trips }: SurveyAnswers): SurveyTrip[] {
-  if (!hasFished) return [];
-  return trips.map(({ id, catches, ...trip }) => ({
-    ...trip,
-    catches: catches.filter(({ kept, released }) => kept + released > 0),
-  }));
+  return hasFished ? trips.map(({ id, ...trip }) => trip) : [];
 }
 
 export function sumSurveyCatches(trips: readonly SurveyTrip[]): CatchTotals {

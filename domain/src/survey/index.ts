@@ -4,3 +4,4 @@ export * from './reminders';
 export * from './schedule';
 export * from './schemas';
 export * from './state';
+export * from './tripForm';
