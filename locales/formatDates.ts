@@ -2,6 +2,7 @@ import {
   addDays,
   getFisheryDate,
   getFisheryTime,
+  type ClockTime,
   type IsoDate,
   type IsoInstant,
   type Season,
@@ -44,9 +45,14 @@ export function formatDateRange(start: IsoDate, end: IsoDate | undefined): strin
   });
 }
 
+/** Formats `HH:mm` as "6:12 a.m.". */
+export function formatClockTime(time: ClockTime): string {
+  return format(parseISO(`2000-01-01T${time}`), 'h:mm aaaa');
+}
+
 /** Formats the time of `instant` in British Columbia, as "6:12 a.m.". */
 export function formatTime(instant: IsoInstant): string {
-  return format(parseISO(`2000-01-01T${getFisheryTime(new Date(instant))}`), 'h:mm aaaa');
+  return formatClockTime(getFisheryTime(new Date(instant)));
 }
 
 /** Formats a date for use inside a sentence: "today", "yesterday", "Aug 6" or "Aug 6, 2025". */

@@ -1,6 +1,16 @@
-import { MINUTE_MS, type CatchPin, type CatchTotals, type IsoInstant } from '@saltchuck/domain';
+import {
+  MINUTE_MS,
+  type CatchPin,
+  type CatchTotals,
+  type Content,
+  type FishingLocation,
+  type TripFields,
+  type IsoInstant,
+} from '@saltchuck/domain';
 import { compact } from 'es-toolkit/array';
 
+import { formatDate } from './formatDates';
+import { formatLocationName, formatLocationNumber } from './formatNames';
 import { i18n } from './i18n';
 
 /** Joins the parts that are present, as "Guided · 2 kept". */
@@ -32,4 +42,21 @@ export function formatPin({ lat, lon }: CatchPin): string | undefined {
     lon: Math.abs(lon).toFixed(3),
     lonHemisphere: lon < 0 ? 'W' : 'E',
   });
+}
+
+/** Says which location's rules apply when `pin` and `trip` disagree; otherwise `undefined`. */
+export function formatPinHint(pin: CatchPin, trip: FishingLocation): string | undefined {
+  const { lat, areaId, subareaId } = pin;
+  if (lat === undefined || trip.areaId === '') return undefined;
+  if (areaId === undefined) return i18n.t('catchEditor.pin.outside');
+  if (areaId === trip.areaId && (trip.subareaId ?? subareaId) === subareaId) return undefined;
+  return i18n.t('catchEditor.pin.differsFromTrip', {
+    pin: formatLocationNumber({ areaId, subareaId }),
+    trip: formatLocationNumber(trip),
+  });
+}
+
+/** Formats a trip as "Nanaimo, 17-12 · Aug 15, 2026". */
+export function formatTripName(content: Content | undefined, trip: TripFields): string {
+  return joinDetails([formatLocationName(content, trip), formatDate(trip.date)]);
 }

@@ -9,7 +9,10 @@ import { Pill } from '@/components/ui/Pill';
 import { spacing } from '@/constants/theme';
 import { useOptionalContent } from '@/hooks/useContent';
 import { formatTime } from '@/locales/formatDates';
+import { joinDetails } from '@/locales/formatLogbook';
 import { formatSpeciesName } from '@/locales/formatNames';
+
+const NO_BREAK_SPACE = '\u00a0';
 
 export const CATCH_PICTURE_WIDTH = 74;
 /** The left margin of a divider between catch rows. */
@@ -43,7 +46,7 @@ export function CatchRow({ catchRecord, picture, onPress }: CatchRowProps): Reac
     <ListRow
       leading={picture ?? <SpeciesImage speciesId={speciesId} width={CATCH_PICTURE_WIDTH} />}
       title={formatSpeciesName(content, speciesId)}
-      subtitle={details.map((detail) => detail.replaceAll(' ', '\u00a0')).join(' · ')}
+      subtitle={joinDetails(details.map((detail) => detail.replaceAll(' ', NO_BREAK_SPACE)))}
       trailing={
         <Pill
           {...DISPOSITION_STYLES[disposition]}

@@ -21,7 +21,8 @@ export function StackHeader({
   subtitle,
   trailing,
   hasCloseButton,
-}: HeaderProps & { hasCloseButton?: boolean }): ReactElement {
+  onClose = navigateBack,
+}: HeaderProps & { hasCloseButton?: boolean; onClose?: () => void }): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.stackHeader}>
@@ -29,7 +30,7 @@ export function StackHeader({
         <IconButton
           icon={hasCloseButton ? 'close' : 'chevron-left'}
           label={hasCloseButton ? t('common.close') : t('common.back')}
-          onPress={navigateBack}
+          onPress={onClose}
         />
       </View>
       <View style={styles.titles}>

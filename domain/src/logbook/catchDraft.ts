@@ -102,3 +102,18 @@ export function convertCatchToDraft(catchRecord: Catch, trip: TripDocument): Cat
     scaleSample: enhanced?.scaleSample ?? false,
   };
 }
+
+/** Returns the draft of an unsaved catch that has the trip, and any species, of `newDraft`. */
+export function findResumableDraft(
+  drafts: readonly CatchDraft[],
+  newDraft: CatchDraft,
+  savedCatches: readonly Catch[],
+): CatchDraft | undefined {
+  return drafts.find(
+    (draft) =>
+      draft.tripDate === newDraft.tripDate &&
+      (newDraft.isNewTrip ? draft.isNewTrip : draft.tripId === newDraft.tripId) &&
+      (newDraft.speciesId === '' || draft.speciesId === newDraft.speciesId) &&
+      savedCatches.every(({ id }) => id !== draft.id),
+  );
+}

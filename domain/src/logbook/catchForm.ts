@@ -33,6 +33,7 @@ export interface ResolvedCatchDraft {
   catchFields: CatchFields;
   /** Where the catch is judged. Absent while the trip has no valid area. */
   location?: FishingLocation;
+  pin: CatchPin;
   /** The device's position, when it is in another area than the trip. */
   offeredPin?: CatchPin;
   /** The strictest wild limit. Absent where none applies. */
@@ -110,6 +111,7 @@ export function resolveCatchDraft(
   return {
     trip,
     location: isAreaIdValid(trip.areaId) ? location : undefined,
+    pin,
     offeredPin,
     wildDailyLimit,
     isEnhancedEditable,

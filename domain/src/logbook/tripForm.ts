@@ -7,7 +7,7 @@ import { tripSchema, type Catch } from './schemas';
 
 const tripFormValuesSchema = z.object({
   date: z.string(),
-  location: formLocationSchema,
+  tripLocation: formLocationSchema,
   startTime: z.string(),
   endTime: z.string().nullable(),
   anglers: z.string(),
@@ -19,7 +19,7 @@ export type TripFormValues = z.infer<typeof tripFormValuesSchema>;
 export function getNewTripFormValues(now: Date, guided: boolean): TripFormValues {
   return {
     date: getFisheryDate(now),
-    location: { areaId: '' },
+    tripLocation: { areaId: '' },
     startTime: getFisheryTime(now),
     endTime: null,
     anglers: '1',
@@ -30,7 +30,7 @@ export function getNewTripFormValues(now: Date, guided: boolean): TripFormValues
 export function getTripFormValues(trip: TripFields): TripFormValues {
   return {
     date: trip.date,
-    location: { areaId: trip.areaId, subareaId: trip.subareaId },
+    tripLocation: { areaId: trip.areaId, subareaId: trip.subareaId },
     startTime: getFisheryTime(new Date(trip.startTime)),
     endTime: trip.endTime ? getFisheryTime(new Date(trip.endTime)) : null,
     anglers: String(trip.anglers),
@@ -54,14 +54,14 @@ export function createTripFormSchema(
   now: Date,
 ): typeof tripFormValuesSchema {
   return tripFormValuesSchema.superRefine((values, refinement) => {
-    const { date, location, startTime, endTime, anglers } = values;
+    const { date, tripLocation, startTime, endTime, anglers } = values;
     const today = getFisheryDate(now);
     const latestTime = date === today ? getFisheryTime(now) : '23:59';
     addFieldIssues(refinement, {
       date:
         date <= today &&
         moveCatchesToDate(catches, date).every(({ time }) => new Date(time) <= now),
-      location: isAreaIdValid(location.areaId),
+      tripLocation: isAreaIdValid(tripLocation.areaId),
       startTime: startTime <= latestTime,
       endTime: endTime === null || (startTime <= endTime && endTime <= latestTime),
       anglers: parseNumberField(tripSchema.shape.anglers, anglers).success,
@@ -71,13 +71,13 @@ export function createTripFormSchema(
 
 /** `values` must have passed `createTripFormSchema`. */
 export function buildTripFields(
-  { date, location, startTime, endTime, anglers, guided }: TripFormValues,
+  { date, tripLocation, startTime, endTime, anglers, guided }: TripFormValues,
   { id, clientLicenceNumbers }: Pick<TripFields, 'id' | 'clientLicenceNumbers'>,
 ): TripFields {
   return {
     id,
     date,
-    ...location,
+    ...tripLocation,
     startTime: getFisheryInstant(date, startTime).toISOString(),
     endTime: endTime ? getFisheryInstant(date, endTime).toISOString() : undefined,
     anglers: Number.parseInt(anglers, 10),

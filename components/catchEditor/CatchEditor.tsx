@@ -1,0 +1,91 @@
+import { getCertainLocation, type CatchDraft } from '@saltchuck/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StaleContentNotice } from '@/components/content/StaleContentNotice';
+import { FormErrorSummary } from '@/components/logbook/FormErrorSummary';
+import { WriteFailureNotice } from '@/components/logbook/WriteFailureNotice';
+import { Button } from '@/components/ui/Button';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { useCatchForm } from '@/hooks/useCatchForm';
+import { useOptionalContent } from '@/hooks/useContent';
+
+import { CatchEditorHeader } from './CatchEditorHeader';
+import { CatchNotices } from './CatchNotices';
+import { DetailFields } from './DetailFields';
+import { DispositionField } from './DispositionField';
+import { EnhancedFields } from './EnhancedFields';
+import { NewTripAreaField } from './NewTripAreaField';
+import { OriginField } from './OriginField';
+import { SpeciesField } from './SpeciesField';
+import { TripHints } from './TripHints';
+
+interface CatchEditorProps {
+  /** Must not change while the editor is mounted. */
+  initialDraft: CatchDraft;
+  /** True when `initialDraft` was stored by an earlier process. */
+  isRestored?: boolean;
+}
+
+export function CatchEditor({ initialDraft, isRestored = false }: CatchEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const content = useOptionalContent();
+  const catchForm = useCatchForm(initialDraft, isRestored);
+  const { form, draft, isNewTrip, isEnhancedEditable, wildDailyLimit, saveAction } = catchForm;
+  const { control, formState } = form;
+  const isAreaDetected = getCertainLocation(draft.fix) !== undefined;
+
+  return (
+    <Screen
+      header={<CatchEditorHeader catchForm={catchForm} />}
+      footer={
+        <>
+          <CatchNotices notices={catchForm.notices} />
+          <WriteFailureNotice operation="save" action={saveAction} />
+          <FormErrorSummary errors={formState.errors} />
+          <Button
+            label={t('catchEditor.save')}
+            isLoading={
+              saveAction.status === 'pending' || catchForm.photoPicker.status === 'pending'
+            }
+            onPress={catchForm.submitForm}
+          />
+        </>
+      }
+    >
+      {isRestored && (
+        <Notice
+          tone="info"
+          icon="history"
+          title={t('catchEditor.restored.title')}
+          text={t('catchEditor.restored.text')}
+        />
+      )}
+      {!content && (
+        <Notice
+          tone="warning"
+          title={t('catchEditor.noContent.title')}
+          text={t('catchEditor.noContent.text')}
+        />
+      )}
+      <StaleContentNotice />
+      <SpeciesField control={control} />
+      <DispositionField control={control} />
+      {isNewTrip && !isAreaDetected && <NewTripAreaField catchForm={catchForm} />}
+      {wildDailyLimit !== undefined && !isEnhancedEditable && (
+        <OriginField control={control} question="origin" wildDailyLimit={wildDailyLimit} />
+      )}
+      <TripHints catchForm={catchForm} />
+      <DetailFields catchForm={catchForm} />
+      {isEnhancedEditable && <EnhancedFields control={control} wildDailyLimit={wildDailyLimit} />}
+      {isNewTrip && isAreaDetected && <NewTripAreaField catchForm={catchForm} />}
+      <DiscardGuard
+        hasUnsavedChanges={catchForm.hasUnsavedChanges}
+        isFinished={catchForm.isFinished}
+        onDiscard={catchForm.discardDraft}
+      />
+    </Screen>
+  );
+}

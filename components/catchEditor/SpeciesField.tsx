@@ -1,0 +1,134 @@
+import { OTHER_SPECIES_ID, type CatchDraft } from '@saltchuck/domain';
+import type { ReactElement } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SpeciesImage } from '@/components/content/SpeciesImage';
+import { ChoicePicker } from '@/components/ui/ChoicePicker';
+import { FieldError } from '@/components/ui/FieldError';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Layout';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { colors, radii, sizes, spacing, tones } from '@/constants/theme';
+import { useOptionalContent } from '@/hooks/useContent';
+import { useSuggestedSpecies } from '@/hooks/useSuggestedSpecies';
+import { formatSpeciesName } from '@/locales/formatNames';
+import { playHaptic } from '@/services/device/haptics';
+
+interface SpeciesChoiceProps {
+  selectedId: string;
+  onSelect: (speciesId: string) => void;
+}
+
+function SpeciesTile({
+  speciesId,
+  selectedId,
+  onSelect,
+}: SpeciesChoiceProps & { speciesId: string }): ReactElement {
+  const name = formatSpeciesName(useOptionalContent(), speciesId);
+  const isSelected = speciesId === selectedId;
+  return (
+    <Touchable
+      role="radio"
+      aria-label={name}
+      aria-checked={isSelected}
+      onPress={() => {
+        playHaptic('selection');
+        onSelect(speciesId);
+      }}
+      style={[styles.tile, styles.speciesTile, isSelected && styles.selectedTile]}
+    >
+      <View style={styles.picture}>
+        <View style={styles.image}>
+          <SpeciesImage speciesId={speciesId} width="100%" />
+        </View>
+      </View>
+      <Text variant="strong" color={isSelected ? 'primary' : 'textPrimary'} align="center">
+        {name}
+      </Text>
+      {isSelected && (
+        <View style={styles.checkMark}>
+          <Icon name="check-circle" size="sm" color="primary" />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+function AllSpeciesPicker({ selectedId, onSelect }: SpeciesChoiceProps): ReactElement {
+  const { t } = useTranslation();
+  const species = useOptionalContent()?.species ?? [];
+  const choices = [
+    ...species.map(({ id, commonName }) => ({ value: id, label: commonName })),
+    { value: OTHER_SPECIES_ID, label: t('names.otherSpecies') },
+  ];
+  const isListed = choices.some(({ value }) => value === selectedId);
+  const placeholder = { value: selectedId, label: t('catchEditor.species.choose') };
+  return (
+    <ChoicePicker
+      label={t('catchEditor.species.allLabel')}
+      choices={isListed ? choices : [placeholder, ...choices]}
+      value={selectedId}
+      onChange={onSelect}
+    >
+      <View style={styles.tile}>
+        <View style={styles.picture}>
+          <Icon name="magnify" />
+        </View>
+        <Text variant="strong">{t('catchEditor.species.all')}</Text>
+      </View>
+    </ChoicePicker>
+  );
+}
+
+export function SpeciesField({ control }: { control: Control<CatchDraft> }): ReactElement {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name: 'speciesId' });
+  const { speciesIds, hasRecentSpecies } = useSuggestedSpecies(field.value);
+  const title = t(hasRecentSpecies ? 'catchEditor.species.recent' : 'logbook.fields.speciesId');
+  const choiceProps = { selectedId: field.value, onSelect: field.onChange };
+
+  return (
+    <Section title={title}>
+      <Row align="flex-start">
+        <Row fill wrap align="stretch" role="radiogroup" aria-label={title}>
+          {speciesIds.map((speciesId) => (
+            <SpeciesTile key={speciesId} speciesId={speciesId} {...choiceProps} />
+          ))}
+        </Row>
+        <AllSpeciesPicker {...choiceProps} />
+      </Row>
+      <FieldError message={fieldState.error && t('catchEditor.errors.speciesId')} />
+      {field.value === OTHER_SPECIES_ID && (
+        <Text variant="footnote">{t('catchEditor.species.otherHint')}</Text>
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    minWidth: sizes.row,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  speciesTile: { flexGrow: 1, flexShrink: 1, minWidth: '30%' },
+  selectedTile: {
+    borderColor: colors.primary,
+    backgroundColor: tones.primary.tint,
+    boxShadow: `inset 0 0 0 1px ${colors.primary}`,
+  },
+  picture: { height: 44, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+  // Out of the layout flow, so that only the name sets a tile's width.
+  image: { position: 'absolute', width: '100%', maxWidth: 88 },
+  checkMark: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+});

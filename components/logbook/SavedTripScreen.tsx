@@ -1,0 +1,29 @@
+import { getTripFormValues } from '@saltchuck/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
+import { useOptionalContent } from '@/hooks/useContent';
+import { useTrip } from '@/hooks/useTrip';
+import { describeTrip } from '@/locales/describeRecords';
+
+import { SubmittedRecordScreen } from './SubmittedRecordScreen';
+import { TripEditor } from './TripEditor';
+
+export function SavedTripScreen({ tripId }: { tripId: string }): ReactElement {
+  const { t } = useTranslation();
+  const content = useOptionalContent();
+  // Read once, so that the editor stays mounted until it closes after a deletion.
+  const [trip] = useState(useTrip(tripId));
+
+  if (!trip) return <NotFoundScreen />;
+  if (trip.guideStatus === 'submitted') {
+    return (
+      <SubmittedRecordScreen
+        title={t('logbook.tripDetails')}
+        description={describeTrip(content, trip)}
+      />
+    );
+  }
+  return <TripEditor tripId={tripId} initialValues={getTripFormValues(trip)} />;
+}

@@ -1,0 +1,42 @@
+import { evaluateCatch, type CatchFields, type Trip, type TripFields } from '@saltchuck/domain';
+import { useMemo } from 'react';
+
+import { formatCatchNotice, type NoticeMessage } from '@/locales/formatCatchNotice';
+
+import { useToday } from './useClock';
+import { useOptionalContent } from './useContent';
+import { useUserStore } from './useStores';
+
+/** Evaluates a catch on `trip`. Either can be unsaved. Returns no notices without content. */
+export function useCatchNotices(
+  catchFields: CatchFields | undefined,
+  trip: TripFields,
+): NoticeMessage[] {
+  const content = useOptionalContent();
+  const today = useToday();
+  const userId = useUserStore('account', (state) => state.user.id);
+  const licences = useUserStore('licence', (state) => state.licences);
+  const trips = useUserStore('logbook', (state) => state.trips);
+  const catches = useUserStore('logbook', (state) => state.catches);
+
+  return useMemo(() => {
+    if (!content || !catchFields) return [];
+    const updatedAt = catchFields.time;
+    const candidateTrip: Trip = {
+      guideStatus: 'draft',
+      syncState: 'local',
+      userId,
+      updatedAt,
+      ...trip,
+    };
+    const notices = evaluateCatch({
+      content,
+      licences,
+      trips: [candidateTrip, ...trips.filter(({ id }) => id !== trip.id)],
+      catches,
+      candidateCatch: { updatedAt, ...catchFields },
+    });
+    const context = { content, speciesId: catchFields.speciesId, tripDate: trip.date, today };
+    return notices.map((notice) => formatCatchNotice(notice, context));
+  }, [content, today, userId, licences, trips, catches, catchFields, trip]);
+}
