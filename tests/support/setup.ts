@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Paths } from 'expo-file-system';
 
 import { resetNotificationCenter } from './mockNotifications';
+import { resetImagePicker } from './mockPhotoPicker';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -26,6 +27,11 @@ jest.mock(
   'expo-notifications',
   () => jest.requireActual('./mockNotifications').expoNotificationsMock,
 );
+jest.mock('expo-image-picker', () => jest.requireActual('./mockPhotoPicker').imagePickerMock);
+jest.mock(
+  'expo-image-manipulator',
+  () => jest.requireActual('./mockPhotoPicker').imageManipulatorMock,
+);
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
   getForegroundPermissionsAsync: jest.fn(),
@@ -39,6 +45,7 @@ beforeEach(async () => {
   jest.useRealTimers();
   jest.clearAllMocks();
   resetNotificationCenter();
+  resetImagePicker();
   await AsyncStorage.clear();
   for (const entry of Paths.document.list()) entry.delete();
 });
