@@ -64,6 +64,8 @@ interface ZoomViewProps {
   maxScale?: number;
   /** Receives a single tap on the content as 0..1 content fractions. */
   onTap?: (fraction: Point) => void;
+  /** Renders above the content, without zooming or panning. */
+  renderOverlay?: (content: ZoomContent) => ReactNode;
   ref?: Ref<ZoomViewHandle>;
   children: (content: ZoomContent) => ReactNode;
 }
@@ -92,6 +94,7 @@ function ZoomViewport({
   initialScale = 1,
   maxScale = DEFAULT_MAX_SCALE,
   onTap,
+  renderOverlay,
   ref,
   children,
 }: ZoomViewProps & { viewport: Size }): ReactElement {
@@ -134,6 +137,7 @@ function ZoomViewport({
         <Animated.View style={[layout.content, transformStyle]}>
           {children({ size: layout.content, scale })}
         </Animated.View>
+        {renderOverlay?.({ size: layout.content, scale })}
       </View>
     </GestureDetector>
   );
