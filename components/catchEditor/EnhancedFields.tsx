@@ -72,3 +72,7 @@ export function EnhancedFields({ control, wildDailyLimit }: EnhancedFieldsProps)
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  adiposeField: { padding: spacing.row },
+});

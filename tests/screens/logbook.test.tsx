@@ -1,0 +1,555 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { isLive, type Catch, type Content, type Trip } from '@saltchuck/domain';
+import {
+  buildAggregateLimit,
+  buildCatch,
+  buildClosure,
+  buildContent,
+  buildLicence,
+  buildRectangle,
+  buildRegulation,
+  buildTrip,
+  buildUser,
+  buildUuid,
+} from '@saltchuck/domain/testing';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Linking } from 'react-native';
+
+import { colors } from '@/constants/theme';
+import type { PositionResult } from '@/services/device/position';
+
+import type { PhoneOptions } from '../support/launchStores';
+import { logbookServer } from '../support/logbookServer';
+import {
+  imagePickerMock,
+  mockPendingPhoto,
+  resizeImageMock,
+  saveImageMock,
+} from '../support/mockPhotoPicker';
+import { pickChoice } from '../support/pickChoice';
+import { pickDateTime } from '../support/pickDateTime';
+import { enterText, moveAppToForeground, pressControl, renderApp } from '../support/renderApp';
+import { seedLogbook } from '../support/seedLogbook';
+
+const TRIP_URL = `/trip/${buildTrip().id}`;
+const CATCH_URL = `/catch/${buildCatch().id}`;
+
+function buildPosition(lat: number, lon: number): PositionResult {
+  return { status: 'located', fix: { lat, lon, accuracyM: 10 } };
+}
+
+function launchApp(url: string, options: PhoneOptions = {}) {
+  return renderApp(url, { user: buildUser(), licences: [buildLicence()], ...options });
+}
+
+function readServerLogbook() {
+  const { trips, catches } = logbookServer.remote.readLogbook('user-1');
+  return { trips: trips.filter(isLive), catches: catches.filter(isLive) };
+}
+
+interface EditorOptions extends Pick<PhoneOptions, 'position' | 'user' | 'licences'> {
+  rules?: Partial<Content>;
+  trip?: Partial<Trip>;
+  catches?: Partial<Catch>[];
+}
+
+/** Opens a new catch of `speciesId` on a trip under way in Area 17. */
+async function openEditor(
+  speciesId: string,
+  { rules, trip, catches = [], ...options }: EditorOptions = {},
+) {
+  await seedLogbook(
+    [buildTrip(trip)],
+    catches.map((overrides, index) => buildCatch({ id: buildUuid(2000 + index), ...overrides })),
+  );
+  await launchApp('/catch/new', { content: buildContent(rules), ...options });
+  await pickChoice('All species', speciesId);
+}
+
+describe('logging a catch from Home', () => {
+  const position = buildPosition(49.2, -123.9);
+
+  async function logLingcod() {
+    await pressControl('Log catch');
+    await pressControl('Lingcod', 'radio');
+    await pressControl('Save catch');
+  }
+
+  it('takes three taps and creates the trip in the detected area while requests stall', async () => {
+    await launchApp('/');
+    await launchApp('/', { position, network: 'stalled' });
+
+    await logLingcod();
+
+    expect(screen.getByText('Subarea 17-1 · 1 kept')).toBeOnTheScreen();
+  });
+
+  it('starts a new trip after midnight', async () => {
+    await seedLogbook([buildTrip({ date: '2026-08-15' })]);
+    await launchApp('/', { position, now: '2026-08-16T07:05:00.000Z' });
+
+    await logLingcod();
+
+    expect(readServerLogbook().trips.map(({ date }) => date)).toEqual(['2026-08-15', '2026-08-16']);
+  });
+
+  it('asks for the area when the position is on a boundary', async () => {
+    await launchApp('/', { position: buildPosition(49.0001, -123.9) });
+
+    await logLingcod();
+    expect(screen.getByText('You’re close to a boundary.')).toBeOnTheScreen();
+    await pressControl('Subarea 18-1', 'radio');
+    await pressControl('Save catch');
+
+    expect(readServerLogbook().trips).toMatchObject([{ areaId: '18', subareaId: '18-1' }]);
+  });
+
+  it('asks for the area when location permission is denied', async () => {
+    await launchApp('/', { position: { status: 'denied' } });
+
+    await logLingcod();
+    expect(screen.getByText('Choose the area you fished.')).toBeOnTheScreen();
+    await pickChoice('Area', '18');
+    await pressControl('Save catch');
+
+    expect(screen.getByText('Area 18 · 1 kept')).toBeOnTheScreen();
+  });
+
+  it('accepts a typed area number before the first content download', async () => {
+    await launchApp('/', { network: 'stalled' });
+
+    await logLingcod();
+    await enterText('Area', '17');
+    await pressControl('Save catch');
+
+    expect(screen.getByText('Area 17 · 1 kept')).toBeOnTheScreen();
+  });
+});
+
+describe('catch form', () => {
+  it('saves weight "3,5" as 3.5', async () => {
+    await openEditor('other-species');
+
+    await enterText('Weight', '3,5');
+    await pressControl('Save catch');
+
+    expect(readServerLogbook().catches).toMatchObject([
+      { speciesId: 'other-species', weightKg: 3.5 },
+    ]);
+  });
+
+  it('shows field errors for weight "-5" and count "1.5"', async () => {
+    await openEditor('lingcod');
+
+    await enterText('Weight', '-5');
+    await enterText('Count', '1.5');
+    await pressControl('Save catch');
+
+    expect(screen.getByText('Enter more than 0, up to 500 kg.')).toBeOnTheScreen();
+    expect(screen.getByText('Enter a whole number from 1 to 99.')).toBeOnTheScreen();
+    expect(readServerLogbook().catches).toEqual([]);
+  });
+
+  it('keeps its values after a failed write and saves them on retry', async () => {
+    await openEditor('lingcod');
+    await enterText('Length', '80');
+    jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('SQLITE_FULL'));
+
+    await pressControl('Save catch');
+    expect(screen.getByText('Couldn’t save')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Length')).toHaveDisplayValue('80');
+    await pressControl('Save catch');
+
+    expect(readServerLogbook().catches).toMatchObject([{ lengthCm: 80 }]);
+  });
+
+  it('pins a position in another area only after the user accepts it', async () => {
+    await openEditor('lingcod', { position: buildPosition(48.7, -123.9) });
+    expect(screen.getByText('Add a pin')).toBeOnTheScreen();
+
+    await pressControl(/You’re now in Subarea 18-1/);
+    await pressControl('Save catch');
+
+    expect(readServerLogbook()).toMatchObject({
+      trips: [{ areaId: '17' }],
+      catches: [{ areaId: '18', lat: 48.7 }],
+    });
+  });
+
+  it('removes the pin of a saved catch', async () => {
+    await seedLogbook([buildTrip()], [buildCatch({ lat: 48.7, lon: -123.9, areaId: '18' })]);
+    await launchApp(CATCH_URL);
+
+    await pressControl(/^Location:/);
+    await pressControl('Remove pin');
+    await pressControl('Save catch');
+
+    expect(readServerLogbook().catches[0]).not.toHaveProperty('areaId');
+  });
+
+  it('saves the enhanced fields of a participant and derives the origin', async () => {
+    await openEditor('chinook', { user: buildUser({ enhancedOptIn: true }) });
+
+    await pressControl('Yes', 'radio');
+    await enterText('Depth', '38');
+    await pickChoice('Gear', 'mooch');
+    await pressControl('Save catch');
+
+    expect(readServerLogbook().catches).toMatchObject([
+      { origin: 'hatchery', enhanced: { adiposeClipped: 'yes', depthM: 38, gear: 'mooch' } },
+    ]);
+  });
+
+  it('shows the stale-content notice', async () => {
+    await launchApp('/');
+    await launchApp('/catch/new', { now: '2026-08-25T16:00:00.000Z', network: 'offline' });
+
+    expect(screen.getByText('Regulations may be out of date')).toBeOnTheScreen();
+  });
+});
+
+describe('catch notices', () => {
+  const polygon = buildRectangle({ west: -123.92, south: 49.18, east: -123.88, north: 49.22 });
+  const closureRules = { closures: [buildClosure({ polygon, subareaIds: ['17-1'] })] };
+  const sizeRules = {
+    regulations: [
+      buildRegulation({ subareaIds: ['17-1'], minSizeCm: 45 }),
+      buildRegulation({ subareaIds: ['17-2'], minSizeCm: 62 }),
+    ],
+  };
+
+  it('is red for a pin inside a polygon closure', async () => {
+    await openEditor('coho', { rules: closureRules, position: buildPosition(49.2, -123.9) });
+
+    expect(screen.getByText('Closed to Coho at this spot')).toHaveStyle({ color: colors.danger });
+  });
+
+  it('is absent for a pin outside a polygon closure', async () => {
+    await openEditor('coho', { rules: closureRules, position: buildPosition(49.4, -123.9) });
+
+    expect(screen.queryByText(/closed to Coho/i)).toBeNull();
+  });
+
+  it('is amber for a polygon closure without a pin', async () => {
+    await openEditor('coho', { rules: closureRules });
+
+    expect(screen.getByText('Part of this area is closed to Coho')).toHaveStyle({
+      color: colors.warning,
+    });
+  });
+
+  it('is amber and names the bivalves for crab in a contamination area', async () => {
+    const closures = [buildClosure({ type: 'contamination', speciesIds: ['manila-clam'] })];
+    await openEditor('dungeness-crab', { rules: { closures } });
+
+    expect(screen.getByText('Contaminated shellfish area')).toHaveStyle({ color: colors.warning });
+    expect(screen.getByText(/Do not harvest or eat .*clam/)).toBeOnTheScreen();
+  });
+
+  it('reports the combined limit for a pink after 2 Chinook and 2 coho', async () => {
+    await openEditor('pink', {
+      rules: { aggregateLimits: [buildAggregateLimit()] },
+      catches: [
+        { speciesId: 'chinook', count: 2 },
+        { speciesId: 'coho', count: 2 },
+      ],
+    });
+
+    expect(screen.getByText('All salmon: this makes 5 today. The limit is 4.')).toBeOnTheScreen();
+  });
+
+  it('reports the daily limit for a crab in Area 18 after 4 in Area 17', async () => {
+    const speciesId = 'dungeness-crab';
+    await openEditor(speciesId, {
+      rules: { regulations: [buildRegulation({ speciesId, areaId: '18', dailyLimit: 4 })] },
+      trip: { areaId: '18' },
+      catches: [{ speciesId, count: 4, areaId: '17' }],
+    });
+
+    expect(
+      screen.getByText(
+        'With your catch in Area 17, this makes 5 Dungeness crab today. The limit is 4.',
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it('says that the daily limit is per angler when several are aboard', async () => {
+    await openEditor('chinook', {
+      rules: sizeRules,
+      trip: { anglers: 2 },
+      catches: [{ count: 2 }],
+    });
+
+    expect(
+      screen.getByText('This makes 3 Chinook today. The limit is 2 per angler.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('reports the wild limit once the origin is wild', async () => {
+    await openEditor('coho', {
+      rules: { regulations: [buildRegulation({ speciesId: 'coho', wildDailyLimit: 0 })] },
+    });
+
+    await pressControl('Wild', 'radio');
+
+    expect(screen.getByText('This makes 1 wild Coho today. The limit is 0.')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['17-1', undefined],
+    ['17-2', 'This one is 55 cm. The minimum is 62 cm.'],
+    [undefined, 'This one is 55 cm. The minimum is 62 cm. Applies in Subarea 17-2.'],
+  ])('judges a 55 cm Chinook by subareaId %s', async (subareaId, expectedText) => {
+    await openEditor('chinook', { rules: sizeRules, trip: { subareaId } });
+
+    await enterText('Length', '55');
+
+    expect(screen.queryByText(/The minimum is/)?.props.children).toBe(expectedText);
+  });
+
+  it('collapses to one title and a count while the keyboard is visible', async () => {
+    await openEditor('coho', { rules: { closures: [buildClosure()] }, licences: [] });
+    const keyboardEvent = { endCoordinates: { screenY: 300, height: 268 } };
+
+    await act(async () => DeviceEventEmitter.emit('keyboardDidShow', keyboardEvent));
+    expect(screen.getByRole('button', { name: /Closed to Coho/ })).toHaveTextContent(/\+2/);
+    await act(async () => DeviceEventEmitter.emit('keyboardDidHide', keyboardEvent));
+
+    expect(screen.getByText('Stamp required for salmon')).toBeOnTheScreen();
+  });
+});
+
+describe('catch photo', () => {
+  it('is resized to 1280 px, compressed to 250 KB and uploaded', async () => {
+    await openEditor('lingcod');
+
+    await pressControl('Add photo');
+    await pressControl('Take photo');
+    await pressControl('Save catch');
+
+    expect(resizeImageMock).toHaveBeenCalledWith({ height: 1280 });
+    expect(saveImageMock.mock.lastCall).toMatchObject([{ format: 'jpeg', compress: 0.45 }]);
+    expect(logbookServer.mediaStore.fileByKey.size).toBe(1);
+  });
+
+  it('disables only the denied source and links to settings', async () => {
+    imagePickerMock.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+    await openEditor('lingcod');
+
+    await pressControl('Add photo');
+    await pressControl('Take photo');
+    await pressControl('Open settings');
+
+    expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'From gallery' })).toBeEnabled();
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  it('enables a source on foreground after it is granted in settings', async () => {
+    imagePickerMock.getMediaLibraryPermissionsAsync.mockResolvedValueOnce({
+      granted: false,
+      canAskAgain: false,
+    });
+    await openEditor('lingcod');
+    await pressControl('Add photo');
+    expect(screen.getByRole('button', { name: 'From gallery' })).toBeDisabled();
+
+    await moveAppToForeground();
+
+    expect(screen.getByRole('button', { name: 'From gallery' })).toBeEnabled();
+  });
+});
+
+describe('catch draft', () => {
+  it('is restored with the pending photo after the process ends in the camera', async () => {
+    imagePickerMock.launchCameraAsync.mockReturnValue(new Promise(() => undefined));
+    await openEditor('lingcod');
+    await enterText('Length', '80');
+    await pressControl('Add photo');
+    await pressControl('Take photo');
+
+    mockPendingPhoto();
+    await launchApp('/');
+    await pressControl(/Unsaved catch/);
+    await pressControl('Save catch');
+
+    expect(readServerLogbook().catches).toMatchObject([
+      { speciesId: 'lingcod', lengthCm: 80, photoKey: expect.any(String) },
+    ]);
+  });
+
+  it('is resumed by "Log catch" after a restart', async () => {
+    await openEditor('lingcod');
+
+    await launchApp('/catch/new');
+
+    expect(screen.getByRole('radio', { name: 'Lingcod' })).toBeChecked();
+  });
+
+  it.each([[['Save catch']], [['Close', 'Discard']]])(
+    'is removed after %j',
+    async (buttonNames) => {
+      await openEditor('lingcod');
+
+      for (const buttonName of buttonNames) await pressControl(buttonName);
+      await launchApp('/');
+
+      expect(screen.queryByText('Unsaved catch')).toBeNull();
+    },
+  );
+});
+
+describe('trips', () => {
+  it('moves the times of a trip and its catches to a new date', async () => {
+    await seedLogbook([buildTrip()], [buildCatch()]);
+    await launchApp(TRIP_URL);
+
+    await pickDateTime('Date', '2026-08-10');
+    await pressControl('Save trip');
+
+    expect(readServerLogbook()).toMatchObject({
+      trips: [{ date: '2026-08-10', startTime: '2026-08-10T13:00:00.000Z' }],
+      catches: [{ time: '2026-08-10T16:00:00.000Z' }],
+    });
+  });
+
+  it('clears the subarea when the area changes', async () => {
+    await seedLogbook([buildTrip({ subareaId: '17-1' })]);
+    await launchApp(TRIP_URL);
+
+    await pickChoice('Area', '18');
+    await pressControl('Save trip');
+
+    expect(screen.getByText('Area 18 · No catch')).toBeOnTheScreen();
+  });
+
+  it('shows a field error for an end time before the start time', async () => {
+    await seedLogbook([buildTrip()]);
+    await launchApp(TRIP_URL);
+
+    await pickDateTime('End time', '05:00');
+    await pressControl('Save trip');
+
+    expect(screen.getByText('The end time can’t be before the start time.')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['guide', true],
+    ['angler', false],
+  ] as const)('saves a guided=true link for role %s with guided %s', async (role, guided) => {
+    await launchApp('/trip/new?guided=true', {
+      user: buildUser({ role }),
+      position: buildPosition(49.2, -123.9),
+    });
+
+    await pressControl('Save trip');
+
+    expect(readServerLogbook().trips).toMatchObject([{ guided, subareaId: '17-1' }]);
+  });
+
+  it.each([
+    ['Delete trip', TRIP_URL, 0],
+    ['Delete catch', CATCH_URL, 1],
+  ])('deletes the catch after "%s" is confirmed', async (buttonName, url, tripCount) => {
+    await seedLogbook([buildTrip()], [buildCatch()]);
+    await launchApp(url);
+
+    await pressControl(buttonName);
+    await pressControl('Delete');
+
+    expect(readServerLogbook().catches).toEqual([]);
+    expect(readServerLogbook().trips).toHaveLength(tripCount);
+  });
+
+  it('ends the trip under way from the bar above the tabs', async () => {
+    await seedLogbook([buildTrip()]);
+    await launchApp('/');
+
+    await pressControl(/Trip under way/);
+    await pressControl('End trip');
+
+    expect(screen.queryByText('Trip under way')).toBeNull();
+    expect(readServerLogbook().trips).toMatchObject([{ endTime: '2026-08-15T16:00:00.000Z' }]);
+  });
+
+  it.each([TRIP_URL, CATCH_URL, `/catch/new?tripId=${buildTrip().id}`])(
+    'is read-only at %s once submitted',
+    async (url) => {
+      await seedLogbook([buildTrip({ guided: true, guideStatus: 'submitted' })], [buildCatch()]);
+      await launchApp(url);
+
+      expect(screen.getByText('Submitted in your guide log')).toBeOnTheScreen();
+      expect(screen.queryByRole('button', { name: /Save|Delete/ })).toBeNull();
+    },
+  );
+});
+
+describe('catch log', () => {
+  it('expands a trip to its catches and their notices', async () => {
+    await seedLogbook([buildTrip({ date: '2026-08-12' })], [buildCatch({ speciesId: 'coho' })]);
+    await launchApp('/catch-log', { content: buildContent({ closures: [buildClosure()] }) });
+    expect(screen.queryByText('Coho')).toBeNull();
+
+    await pressControl(/Area 17, Nanaimo/);
+
+    expect(screen.getByText('Closed to Coho at this spot')).toBeOnTheScreen();
+  });
+
+  it('reports an unreadable trip and a failed sync, and lists the other trips', async () => {
+    await seedLogbook([buildTrip(), buildTrip({ id: buildUuid(2), areaId: '18' })]);
+    const storageKey = (await AsyncStorage.getAllKeys()).find((key) => key.endsWith(buildUuid(1)));
+    await AsyncStorage.setItem(storageKey!, '{"formatVersion":1,"val');
+
+    await launchApp('/catch-log', { network: 'offline' });
+
+    expect(screen.getByText('1 trip couldn’t be read')).toBeOnTheScreen();
+    expect(screen.getByText('Can’t sync right now')).toBeOnTheScreen();
+    expect(screen.getByText('Area 18')).toBeOnTheScreen();
+  });
+});
+
+describe('conflict review', () => {
+  const updatedAt = '2026-08-15T17:00:00.000Z';
+
+  /** Sets the length to 70 cm offline while another phone writes `remoteChanges`. */
+  async function openConflict(
+    remoteChanges: Parameters<typeof logbookServer.remote.writeLogbook>[1],
+  ) {
+    await seedLogbook([buildTrip()], [buildCatch()]);
+    await launchApp(CATCH_URL, { network: 'offline' });
+    await enterText('Length', '70');
+    await pressControl('Save catch');
+    logbookServer.remote.writeLogbook('user-1', remoteChanges);
+    await launchApp('/catch-log', { now: '2026-08-15T18:00:00.000Z' });
+    await pressControl(/Changed on two phones/);
+  }
+
+  it.each([
+    ['Keep this version', 90],
+    ['Use this version', 70],
+  ])('resolves "%s" to lengthCm %d', async (buttonName, lengthCm) => {
+    await openConflict({ catches: [buildCatch({ lengthCm: 90, updatedAt })] });
+    expect(screen.getAllByText(/^(70|90) cm$/)).toHaveLength(2);
+
+    await pressControl(buttonName);
+
+    expect(screen.getByText('Nothing left to review')).toBeOnTheScreen();
+    expect(readServerLogbook().catches).toMatchObject([{ lengthCm }]);
+  });
+
+  it('moves an unsynced catch of a deleted trip to a new trip', async () => {
+    const deletion = { updatedAt, deletedAt: updatedAt };
+    const { id, tripId } = buildCatch();
+    await openConflict({
+      trips: [{ id: tripId, userId: 'user-1', ...deletion }],
+      catches: [{ id, tripId, ...deletion }],
+    });
+
+    await pressControl('Move to a new trip');
+
+    expect(readServerLogbook()).toMatchObject({
+      trips: [{ areaId: '17' }],
+      catches: [{ lengthCm: 70 }],
+    });
+  });
+});
