@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { SpeciesImage } from '@/components/content/SpeciesImage';
 import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
@@ -20,6 +21,7 @@ import { formatLocationNumber, formatSpeciesName } from '@/locales/formatNames';
 import { SeasonTotals } from './SeasonTotals';
 
 const INITIAL_ROW_COUNT = 30;
+const UNBREAKABLE_HYPHEN = '-\u2060';
 
 function KeptCatchRow({ catchRecord, trip, location }: KeptCatch): ReactElement {
   const { t } = useTranslation();
@@ -29,16 +31,16 @@ function KeptCatchRow({ catchRecord, trip, location }: KeptCatch): ReactElement 
     <ListRow
       leading={<SpeciesImage speciesId={speciesId} width={56} />}
       title={count > 1 ? t('licence.record.speciesCount', { species, count }) : species}
-      subtitle={t('licence.record.dateAndLocation', {
-        date: formatDate(trip.date, 'monthDay'),
-        location: formatLocationNumber(location),
-      })}
+      subtitle={formatLocationNumber(location).replace('-', UNBREAKABLE_HYPHEN)}
       trailing={
-        lengthCm === undefined ? (
-          <Text variant="footnote">{t('licence.record.noLength')}</Text>
-        ) : (
-          <Text variant="strong">{t('licence.record.length', { lengthCm })}</Text>
-        )
+        <Column align="flex-end" gap="xxs">
+          {lengthCm === undefined ? (
+            <Text color="textSecondary">{t('licence.record.noLength')}</Text>
+          ) : (
+            <Text variant="strong">{t('licence.record.length', { lengthCm })}</Text>
+          )}
+          <Text variant="footnote">{formatDate(trip.date, 'monthDay')}</Text>
+        </Column>
       }
       endIcon={null}
       onPress={() => router.push(`/catch/${id}`)}

@@ -13,9 +13,10 @@ import { formatLicenceNumber } from '@/locales/formatLicences';
 import { VerificationCode } from './VerificationCode';
 
 const CODE_WIDTH_RATIO = 0.37;
-/** Beyond these, the name and the period would wrap beside the code, so they get full rows. */
+/** Beyond these, the name and the period do not fit beside the code, so they get full rows. */
 const MAX_INLINE_NAME_LENGTH = 12;
-const MIN_INLINE_WINDOW_WIDTH = 385;
+const MAX_INLINE_PERIOD_LENGTH = 26;
+const MIN_WIDE_WINDOW_WIDTH = 385;
 
 interface FieldProps {
   label: string;
@@ -44,27 +45,23 @@ interface HolderDetailsProps {
 export function HolderDetails({ licence, onEnlargeCode }: HolderDetailsProps): ReactElement {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
-  const isPeriodInline = width / fontScale >= MIN_INLINE_WINDOW_WIDTH;
+  const periodText = formatDateRange(licence.validFrom, licence.validTo);
+  const isWide = width / fontScale >= MIN_WIDE_WINDOW_WIDTH;
+  const isPeriodInline = isWide && periodText.length <= MAX_INLINE_PERIOD_LENGTH;
   const isNameInline = fontScale <= 1 && licence.holderName.length <= MAX_INLINE_NAME_LENGTH;
 
   const name = (
-    <Text variant={isPeriodInline ? 'title' : 'heading'} color="background">
+    <Text variant={isWide ? 'title' : 'heading'} color="background">
       {licence.holderName}
     </Text>
   );
-  const period = (
-    <Field
-      variant="strong"
-      label={t('licence.card.period')}
-      value={formatDateRange(licence.validFrom, licence.validTo)}
-    />
-  );
+  const period = <Field variant="strong" label={t('licence.card.period')} value={periodText} />;
 
   return (
     <View>
       {!isNameInline && <View style={styles.nameRow}>{name}</View>}
       <View style={styles.codeRow}>
-        <Column fill gap="sm" style={styles.fields}>
+        <Column gap="sm" style={styles.fields}>
           {isNameInline && name}
           <Field
             variant="heading"
@@ -87,7 +84,7 @@ export function HolderDetails({ licence, onEnlargeCode }: HolderDetailsProps): R
 
 const styles = StyleSheet.create({
   nameRow: { paddingHorizontal: spacing.lg, paddingTop: spacing.row },
-  codeRow: { flexDirection: 'row', alignItems: 'center' },
-  fields: { paddingLeft: spacing.lg, paddingVertical: spacing.md },
+  codeRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  fields: { flexGrow: 1, flexShrink: 1, paddingLeft: spacing.lg, paddingVertical: spacing.md },
   periodRow: { paddingHorizontal: spacing.lg, paddingBottom: spacing.row },
 });

@@ -9,23 +9,13 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { colors, radii, sizes, spacing } from '@/constants/theme';
-
-import { STAMP_ASPECT_RATIO } from './StampArtwork';
+import { sizes, spacing } from '@/constants/theme';
 
 /** The width that the margins and the longest status line need at the default text size. */
 const TEXT_AND_MARGIN_WIDTH = 250;
 const MIN_PICTURE_WIDTH = 76;
 const MAX_PICTURE_WIDTH = 134;
-
-/** The outline that stands where a stamp would be. */
-export function EmptyStamp({ icon }: { icon: IconName }): ReactElement {
-  return (
-    <Column align="center" justify="center" style={styles.emptyStamp}>
-      <Icon name={icon} size="xl" />
-    </Column>
-  );
-}
+const MAX_INLINE_TITLE_LENGTH = 16;
 
 interface HomeCardFrameProps {
   title: string;
@@ -43,25 +33,35 @@ export function HomeCardFrame({
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const freeWidth = width - TEXT_AND_MARGIN_WIDTH * fontScale;
+  const isTitleInline = title.length <= MAX_INLINE_TITLE_LENGTH;
+
+  const heading = (
+    <>
+      <Text variant="label" color="textSecondary">
+        {t('licence.home.label')}
+      </Text>
+      <Text variant="heading">{title}</Text>
+    </>
+  );
 
   return (
     <Touchable onPress={action.onPress}>
       <Card hero="teal">
-        <Row style={styles.summary}>
-          <Column fill gap="xs">
-            <Text variant="label" color="textSecondary">
-              {t('licence.home.label')}
-            </Text>
-            <Text variant="heading">{title}</Text>
-            {children}
-          </Column>
-          <View
-            aria-hidden
-            style={{ width: clamp(freeWidth, MIN_PICTURE_WIDTH, MAX_PICTURE_WIDTH) }}
-          >
-            {picture}
-          </View>
-        </Row>
+        <Column gap="xs" style={styles.summary}>
+          {!isTitleInline && heading}
+          <Row>
+            <Column fill gap="xs">
+              {isTitleInline && heading}
+              {children}
+            </Column>
+            <View
+              aria-hidden
+              style={{ width: clamp(freeWidth, MIN_PICTURE_WIDTH, MAX_PICTURE_WIDTH) }}
+            >
+              {picture}
+            </View>
+          </Row>
+        </Column>
         <Divider />
         <Row style={styles.action}>
           <Icon name={action.icon} color="primary" />
@@ -85,11 +85,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   actionTexts: { rowGap: 0 },
-  emptyStamp: {
-    aspectRatio: STAMP_ASPECT_RATIO,
-    borderRadius: radii.sm,
-    borderWidth: 1.5,
-    borderStyle: 'dashed',
-    borderColor: colors.textMuted,
-  },
 });

@@ -2,19 +2,25 @@ import { getLicenceStatus, isLicenceEndingSoon, type Licence } from '@saltchuck/
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { Icon } from '@/components/ui/Icon';
 import { IconLabel } from '@/components/ui/IconLabel';
+import { Column } from '@/components/ui/Layout';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { colors, radii } from '@/constants/theme';
 import { useToday } from '@/hooks/useClock';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import { useLicenceRefreshStatus, useLicences, useStampStatus } from '@/hooks/useLicences';
 import { useIsSignedIn, useUserStore } from '@/hooks/useStores';
 import { formatDate } from '@/locales/formatDates';
 import { formatRemainingDays } from '@/locales/formatLicences';
 
-import { EmptyStamp, HomeCardFrame } from './HomeCardFrame';
+import { HomeCardFrame } from './HomeCardFrame';
 import { RevokedLicenceNotice } from './RevokedLicenceNotice';
-import { StampArtwork } from './StampArtwork';
+import { STAMP_ASPECT_RATIO, StampArtwork } from './StampArtwork';
+import { StampCollage } from './StampCollage';
 
 const CARD_HEIGHT = 173;
 
@@ -42,7 +48,7 @@ function LicencePrompt({ type }: { type: keyof typeof PROMPTS }): ReactElement {
   return (
     <HomeCardFrame
       title={t(`licence.home.prompts.${type}.title`)}
-      picture={<EmptyStamp icon="fish" />}
+      picture={<StampCollage width="100%" />}
       action={{
         icon,
         label: t(`licence.home.prompts.${type}.action`),
@@ -70,16 +76,25 @@ function ValidityLabel({ licence }: { licence: Licence }): ReactElement {
   return <IconLabel {...STATUS_APPEARANCES[status]} weight="medium" label={label} />;
 }
 
+function MissingStampOutline(): ReactElement {
+  return (
+    <Column align="center" justify="center" style={styles.missingStamp}>
+      <Icon name="fish-off" size="xl" />
+    </Column>
+  );
+}
+
 function LicenceSummary({ licence }: { licence: Licence }): ReactElement {
   const { t } = useTranslation();
   const stampStatus = useStampStatus(licence);
   const refreshStatus = useLicenceRefreshStatus(licence.id);
+  const isOffline = useIsOffline();
   return (
     <HomeCardFrame
       title={licence.holderName}
       picture={
         stampStatus === 'notPurchased' ? (
-          <EmptyStamp icon="fish-off" />
+          <MissingStampOutline />
         ) : (
           <StampArtwork season={licence.stampSeason} width="100%" />
         )
@@ -87,7 +102,7 @@ function LicenceSummary({ licence }: { licence: Licence }): ReactElement {
       action={{
         icon: 'qrcode',
         label: t('licence.home.show'),
-        detail: t(`licence.home.refreshStatus.${refreshStatus}`),
+        detail: t(`licence.home.refreshStatus.${isOffline ? 'offline' : refreshStatus}`),
         onPress: () => router.push('/licence'),
       }}
     >
@@ -118,3 +133,13 @@ export function HomeLicenceCard(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  missingStamp: {
+    aspectRatio: STAMP_ASPECT_RATIO,
+    borderRadius: radii.sm,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: colors.textMuted,
+  },
+});

@@ -2,16 +2,15 @@ import type { SeasonTotal } from '@saltchuck/domain';
 import { range } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Divided } from '@/components/ui/Divider';
 import { IconLabel } from '@/components/ui/IconLabel';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { colors, radii, spacing, type ColorName } from '@/constants/theme';
+import { colors, spacing, type ColorName } from '@/constants/theme';
+import { formatList } from '@/locales/formatNames';
 
 const MAX_SEGMENT_COUNT = 10;
-const MIN_COLUMN_WIDTH = 100;
 
 interface LimitMeterProps {
   keptCount: number;
@@ -34,32 +33,33 @@ function LimitMeter({ keptCount, maxCount, color }: LimitMeterProps): ReactEleme
   );
 }
 
-function Total({ label, keptCount, maxCount }: SeasonTotal): ReactElement {
+function Total({ label, keptCount, limit }: SeasonTotal): ReactElement {
   const { t } = useTranslation();
-  const hasLimit = maxCount !== undefined;
-  const isLimitReached = hasLimit && keptCount >= maxCount;
+  const isLimitReached = limit !== undefined && keptCount >= limit.maxCount;
   return (
-    <Column accessible gap="xs">
+    <Column accessible gap="xxs" style={styles.total}>
+      <Text variant="footnote">{label}</Text>
       <Text variant="heading">
         {keptCount}{' '}
         <Text variant="footnote" style={styles.unit}>
-          {hasLimit ? t('licence.record.ofLimit', { maxCount }) : t('licence.record.kept')}
+          {limit
+            ? t('licence.record.ofLimit', { maxCount: limit.maxCount })
+            : t('licence.record.kept')}
         </Text>
       </Text>
-      {hasLimit && (
+      {limit && (
         <LimitMeter
           keptCount={keptCount}
-          maxCount={maxCount}
+          maxCount={limit.maxCount}
           color={isLimitReached ? 'warning' : 'primary'}
         />
       )}
-      <Text variant="footnote">{label}</Text>
       {isLimitReached && (
         <IconLabel
           icon="alert"
           color="warning"
           weight="semibold"
-          label={keptCount > maxCount ? t('licence.record.overLimit') : t('licence.record.atLimit')}
+          label={t(`licence.record.${keptCount > limit.maxCount ? 'overLimit' : 'atLimit'}`)}
         />
       )}
     </Column>
@@ -67,24 +67,45 @@ function Total({ label, keptCount, maxCount }: SeasonTotal): ReactElement {
 }
 
 export function SeasonTotals({ totals }: { totals: SeasonTotal[] }): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const isHorizontal = totals.length * MIN_COLUMN_WIDTH * fontScale <= width;
+  const { t } = useTranslation();
+  const limitLabels = totals.flatMap(({ label, limit }) =>
+    limit && limit.label !== label ? [limit.label] : [],
+  );
   return (
-    <Column gap="md" style={[styles.totals, isHorizontal && styles.horizontal]}>
-      <Divided isVertical={isHorizontal}>
+    <Column gap="sm" style={styles.container}>
+      <View style={styles.totals}>
         {totals.map((total, index) => (
-          <Column key={index} fill={isHorizontal}>
-            <Total {...total} />
-          </Column>
+          <Total key={index} {...total} />
         ))}
-      </Divided>
+      </View>
+      {limitLabels.length > 0 && (
+        <Text variant="caption" color="textSecondary" weight="regular" style={styles.limitScope}>
+          {t('licence.record.limitScope', { limitLabel: formatList(limitLabels) })}
+        </Text>
+      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  totals: { paddingHorizontal: spacing.row, paddingVertical: spacing.md },
-  horizontal: { flexDirection: 'row' },
+  container: { paddingVertical: spacing.md },
+  // The card clips the negative margin, and with it the left border of each row's first total.
+  totals: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, marginLeft: -1 },
+  total: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '33%',
+    paddingHorizontal: spacing.row,
+    borderLeftWidth: 1,
+    borderColor: colors.border,
+  },
   unit: { letterSpacing: 0 },
-  segment: { flex: 1, height: 6, borderRadius: radii.full, backgroundColor: colors.borderStrong },
+  segment: {
+    flex: 1,
+    height: 6,
+    marginVertical: spacing.xxs,
+    borderRadius: 2,
+    backgroundColor: colors.borderStrong,
+  },
+  limitScope: { paddingHorizontal: spacing.row },
 });

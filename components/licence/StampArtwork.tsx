@@ -45,6 +45,6 @@ const styles = StyleSheet.create({
   shadow: {
     position: 'absolute',
     inset: spacing.xs,
-    boxShadow: `0 2px 8px 2px ${colors.stampShadow}`,
+    boxShadow: `0 1px 5px 4px ${colors.stampShadow}`,
   },
 });

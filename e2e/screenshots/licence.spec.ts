@@ -89,9 +89,10 @@ test('refreshing, refresh failed and offline', async ({ page }) => {
   await captureHomeAndLicence(page, 'refresh-failed');
 
   await page.context().setOffline(true);
+  await captureHomeAndLicence(page, 'offline');
   await pressButton(page, 'Show licence');
   await page.getByRole('radio').last().click();
-  await captureLicence(page, 'offline');
+  await captureLicence(page, 'last-season');
 });
 
 const RECORDS_BY_STATE_GROUP = {
@@ -124,9 +125,10 @@ test('add form', async ({ page }) => {
   const record = await createLicence();
   await signIn(page, user.email);
   await expect(getVisibleText(page, 'No licence yet')).toBeVisible();
-  await captureHomeAndLicence(page, 'none');
-
+  await captureScreen(page, 'home-licence-none');
   await pressButton(page, 'Tidal licence');
+  await captureScreen(page, 'licence-add');
+
   await pressButton(page, /^Add licence$/);
   await captureScreen(page, 'licence-add-invalid');
 
@@ -145,8 +147,9 @@ test('add form', async ({ page }) => {
   await revokeLicence(record.number);
   await pressButton(page, 'Refresh');
   await expect(getVisibleText(page, 'no longer has licence')).toBeVisible();
+  await captureScreen(page, 'licence-revoked');
   await pressButton(page, 'Back');
-  await captureHomeAndLicence(page, 'revoked');
+  await captureScreen(page, 'home-licence-revoked');
 });
 
 test('restore on a new phone', async ({ page }) => {

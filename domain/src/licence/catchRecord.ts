@@ -1,17 +1,18 @@
 import { orderBy } from 'es-toolkit/array';
 
 import { getSeason, getSeasonRange, type IsoDate } from '../common';
-import type { Content } from '../content';
+import { findSpecies, type AggregateLimit, type Content } from '../content';
 import type { Catch, Trip } from '../logbook';
 import { countKeptTowardLimit } from '../regulations/aggregateLimits';
 import { listKeptCatches, sumKeptCatches, type KeptCatch } from '../regulations/keptCatches';
 import type { Licence } from './schemas';
 
 export interface SeasonTotal {
+  /** The species name, or the limit's label when no single species identifies the limit. */
   label: string;
   keptCount: number;
   /** Absent when no season limit applies. */
-  maxCount?: number;
+  limit?: AggregateLimit;
 }
 
 export interface LicenceCatchRecord {
@@ -26,6 +27,14 @@ interface CatchRecordInput {
   trips: readonly Trip[];
   catches: readonly Catch[];
   today: IsoDate;
+}
+
+function getShortLabel(content: Content, limit: AggregateLimit, limits: AggregateLimit[]): string {
+  const [speciesId, ...otherSpeciesIds] = limit.speciesIds;
+  if (speciesId === undefined || otherSpeciesIds.length > 0) return limit.label;
+  const limitCount = limits.filter(({ speciesIds }) => speciesIds.includes(speciesId)).length;
+  const species = findSpecies(content, speciesId);
+  return species && limitCount === 1 ? species.shortName : limit.label;
 }
 
 /**
@@ -54,9 +63,9 @@ export function getLicenceCatchRecord({
   }).filter(({ trip, catchRecord }) => !trip.guided && speciesIds.has(catchRecord.speciesId));
 
   const limitTotals = limits.map((limit) => ({
-    label: limit.label,
+    label: getShortLabel(content, limit, limits),
     keptCount: countKeptTowardLimit(limit, keptCatches, today),
-    maxCount: limit.maxCount,
+    limit,
   }));
   const speciesTotals = recordedSpecies
     .filter(({ id }) => !limitedSpeciesIds.includes(id))
