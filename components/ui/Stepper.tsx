@@ -14,6 +14,8 @@ import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { TextInput } from './TextInput';
 
+const DIGIT_WIDTH = sizes.row / 2;
+
 interface StepperProps {
   icon?: IconName;
   label: string;
@@ -66,7 +68,10 @@ export function Stepper({
             label={label}
             value={value}
             onChangeText={onChange}
-            style={styles.input}
+            style={[
+              styles.input,
+              { width: Math.min(value.length, String(max).length) * DIGIT_WIDTH },
+            ]}
           />
           <IconButton
             variant="floating"
@@ -87,5 +92,5 @@ const styles = StyleSheet.create({
   row: { padding: spacing.sm, paddingLeft: spacing.row },
   label: { flexGrow: 1, flexShrink: 1 },
   button: { width: sizes.row, borderRadius: radii.md, backgroundColor: colors.surfaceHigh },
-  input: { width: sizes.row, minHeight: sizes.touchTarget, textAlign: 'center' },
+  input: { minWidth: sizes.row, minHeight: sizes.touchTarget, textAlign: 'center' },
 });
