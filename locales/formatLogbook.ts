@@ -13,9 +13,15 @@ import { formatDate } from './formatDates';
 import { formatLocationName, formatLocationNumber } from './formatNames';
 import { i18n } from './i18n';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** Joins the parts that are present, as "Guided · 2 kept". */
 export function joinDetails(details: (string | false | undefined)[]): string {
   return compact(details).join(' · ');
+}
+
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', NO_BREAK_SPACE);
 }
 
 /** Formats `totals` as "2 kept, 1 released", without a part that is 0. */

@@ -13,6 +13,7 @@ import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { spacing } from '@/constants/theme';
 import type { CatchForm } from '@/hooks/useCatchForm';
+import { PHOTO_SOURCES } from '@/services/device/photoPicker';
 
 import { FieldPair } from './FieldPair';
 import { PhotoSources } from './PhotoSources';
@@ -53,7 +54,10 @@ export function AttachmentFields({ catchForm }: { catchForm: CatchForm }): React
   const [isAddingPhoto, setIsAddingPhoto] = useState(false);
   const isNotesExpanded = hasInitialNotes || isAddingNotes;
   const isPhotoExpanded =
-    isAddingPhoto || draft.photoKey !== null || photoPicker.status === 'failed';
+    isAddingPhoto ||
+    draft.photoKey !== null ||
+    photoPicker.status === 'failed' ||
+    photoPicker.deniedSources.length === PHOTO_SOURCES.length;
 
   const photoField = isPhotoExpanded ? (
     <PhotoField catchForm={catchForm} />

@@ -2,17 +2,18 @@ import { getCatchOrigin, type Catch } from '@saltchuck/domain';
 import { compact } from 'es-toolkit/array';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { SpeciesImage } from '@/components/content/SpeciesImage';
-import { ListRow } from '@/components/ui/ListRow';
+import { Column, Row } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
 import { useOptionalContent } from '@/hooks/useContent';
 import { formatTime } from '@/locales/formatDates';
-import { joinDetails } from '@/locales/formatLogbook';
+import { joinDetails, preventLineBreaks } from '@/locales/formatLogbook';
 import { formatSpeciesName } from '@/locales/formatNames';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 export const CATCH_PICTURE_WIDTH = 74;
 /** The left margin of a divider between catch rows. */
@@ -42,19 +43,25 @@ export function CatchRow({ catchRecord, picture, onPress }: CatchRowProps): Reac
     formatTime(time),
   ]);
 
-  return (
-    <ListRow
-      leading={picture ?? <SpeciesImage speciesId={speciesId} width={CATCH_PICTURE_WIDTH} />}
-      title={formatSpeciesName(content, speciesId)}
-      subtitle={joinDetails(details.map((detail) => detail.replaceAll(' ', NO_BREAK_SPACE)))}
-      trailing={
+  const row = (
+    <Row gap="md" style={styles.row}>
+      {picture ?? <SpeciesImage speciesId={speciesId} width={CATCH_PICTURE_WIDTH} />}
+      <Row fill wrap gap="xs">
+        <Column gap="xxs" style={styles.texts}>
+          <Text variant="strong">{formatSpeciesName(content, speciesId)}</Text>
+          <Text variant="footnote">{joinDetails(details.map(preventLineBreaks))}</Text>
+        </Column>
         <Pill
           {...DISPOSITION_STYLES[disposition]}
           label={t(`logbook.totals.${disposition}`, { count })}
         />
-      }
-      endIcon={null}
-      onPress={onPress}
-    />
+      </Row>
+    </Row>
   );
+  return onPress ? <Touchable onPress={() => onPress()}>{row}</Touchable> : row;
 }
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.row, paddingVertical: spacing.sm },
+  texts: { flexGrow: 1, flexShrink: 1 },
+});

@@ -16,10 +16,18 @@ import { useUserStore } from '@/hooks/useStores';
 import { useTripCatches } from '@/hooks/useTrip';
 import { useTripUnderWay } from '@/hooks/useTripUnderWay';
 import { formatDate } from '@/locales/formatDates';
-import { formatCatchTotals, formatElapsedTime, joinDetails } from '@/locales/formatLogbook';
+import {
+  formatCatchTotals,
+  formatElapsedTime,
+  joinDetails,
+  preventLineBreaks,
+} from '@/locales/formatLogbook';
 import { formatLocationNumber, formatSpeciesName } from '@/locales/formatNames';
 
 import { TripUnderWaySheet } from './TripUnderWaySheet';
+
+/** The bars do not scroll, so larger text would leave too little of each tab visible. */
+const MAX_FONT_SCALE = 1.3;
 
 const BAR_STYLES = {
   trip: { hero: 'teal', color: 'primary', icon: 'record-circle-outline' },
@@ -41,14 +49,25 @@ function Bar({ type, title, subtitle, detail, onPress }: BarProps): ReactElement
       <Touchable onPress={onPress} style={styles.bar}>
         <Icon name={icon} color={color} />
         <Column fill>
-          <Text variant="strong" numberOfLines={1}>
+          <Text variant="strong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {title}
           </Text>
-          <Text variant="caption" weight="regular" color="textPrimary" numberOfLines={2}>
+          <Text
+            variant="caption"
+            weight="regular"
+            color="textPrimary"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         </Column>
-        <Text variant="strong" color={color} align="right" style={styles.detail}>
+        <Text
+          variant="strong"
+          color={color}
+          align="right"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.detail}
+        >
           {detail}
         </Text>
         <Icon name="chevron-right" size="md" color={color} />
@@ -81,7 +100,10 @@ function TripUnderWayBar({ trip }: { trip: Trip }): ReactElement {
       <Bar
         type="trip"
         title={t('logbook.underWay.title')}
-        subtitle={joinDetails([formatLocationNumber(trip), formatCatchTotals(totals)])}
+        subtitle={joinDetails([
+          formatLocationNumber(trip),
+          preventLineBreaks(formatCatchTotals(totals)),
+        ])}
         detail={elapsedTime}
         onPress={() => setIsSheetOpen(true)}
       />

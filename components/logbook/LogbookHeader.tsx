@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { TabHeader } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
-import { colors, radii } from '@/constants/theme';
+import { colors, radii, spacing } from '@/constants/theme';
 import { useToday } from '@/hooks/useClock';
 import { formatSeason } from '@/locales/formatDates';
 
@@ -42,5 +42,12 @@ export function LogbookHeader(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tripButton: { borderRadius: radii.full, borderColor: colors.border },
+  tripButton: {
+    minWidth: 82,
+    gap: spacing.xs,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.md,
+    borderRadius: radii.full,
+    borderColor: colors.border,
+  },
 });

@@ -55,6 +55,6 @@ const styles = StyleSheet.create({
     marginTop: -spacing.xs,
     paddingLeft: CATCH_ROW_TEXT_INSET,
     paddingRight: spacing.row,
-    paddingBottom: spacing.md,
+    paddingBottom: spacing.sm,
   },
 });

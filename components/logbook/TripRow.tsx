@@ -91,5 +91,5 @@ const styles = StyleSheet.create({
   },
   expandedRow: { backgroundColor: colors.surfaceRaised },
   dateTile: { minWidth: 44, alignItems: 'center', padding: 3, borderRadius: radii.md },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });

@@ -65,6 +65,7 @@ export function Stepper({
             selectTextOnFocus
             variant="title"
             inputMode="numeric"
+            enterKeyHint="done"
             label={label}
             value={value}
             onChangeText={onChange}

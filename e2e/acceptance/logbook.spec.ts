@@ -88,5 +88,5 @@ test('three taps save a catch after a cold start with every request stalled', as
   await pressRadio(page, 'Coho');
   await saveEditor(page, 'Save catch');
 
-  await expect(getVisibleText(page, /Subarea 17-\d+ · 1 kept/)).toBeVisible();
+  await expect(getVisibleText(page, /Subarea 17-\d+ · 1\skept/)).toBeVisible();
 });

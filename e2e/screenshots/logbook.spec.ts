@@ -75,6 +75,7 @@ test('catch log and catch editor', async ({ page }) => {
   await pressButton(page, 'Location:');
   await expect(page.getByRole('button', { name: 'Zoom in' })).toBeVisible();
   await page.touchscreen.tap(230, 280);
+  await expect(getVisibleText(page, 'so its rules apply')).toBeVisible();
   await captureScreen(page, 'catch-pin');
   await pressButton(page, 'Done');
 
@@ -122,7 +123,7 @@ test('first trip, notices and the enhanced section', async ({ page }) => {
   await fillField(page, 'Length', '25');
   await fillField(page, 'Weight', '-5');
   await pressButton(page, 'Save catch');
-  await scrollToText(page, /^Hatchery$/);
+  await scrollToText(page, /^Count$/);
   await captureScreen(page, 'catch-invalid');
   await pressButton(page, 'Closed to Coho');
   await captureScreen(page, 'catch-notices-sheet');
