@@ -12,7 +12,7 @@ import { useContent } from './useContent';
 import { usePositionFix } from './usePosition';
 import { useDeviceStore } from './useStores';
 
-const MAX_DISTANCE_KM = 100;
+const MAX_DISTANCE_KM = 50;
 
 export function useClosures({ areaId, subareaId, date }: LocationQuery): LocationClosures {
   const content = useContent();

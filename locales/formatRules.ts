@@ -49,16 +49,18 @@ export function formatSubareas(subareaIds: readonly string[]): string {
   });
 }
 
+/** Substitutes non-breaking hyphens, so that a line never ends with "19-" of "19-4". */
+export function preventHyphenBreaks(text: string): string {
+  return text.replaceAll('-', '\u2011');
+}
+
 /** Formats a limit as "4" or "20 kg". */
-export function formatLimit(limit: number, unit: RegulationTerms['limitUnit']): string {
+function formatLimit(limit: number, unit: RegulationTerms['limitUnit']): string {
   return i18n.t(`rules.limits.${unit}`, { limit });
 }
 
 /** Formats the size limits as "62–80 cm", "min 62 cm" or "max 112 cm"; `undefined` with none. */
-export function formatSizeLimit({
-  minSizeCm: min,
-  maxSizeCm: max,
-}: Pick<RegulationTerms, 'minSizeCm' | 'maxSizeCm'>): string | undefined {
+function formatSizeLimit({ minSizeCm: min, maxSizeCm: max }: RegulationTerms): string | undefined {
   if (min && max) return i18n.t('rules.sizes.range', { min, max });
   if (min) return i18n.t('rules.sizes.min', { min });
   return max ? i18n.t('rules.sizes.max', { max }) : undefined;

@@ -1,5 +1,6 @@
 import {
   getMapAspectRatio,
+  getMapWidthKm,
   projectPosition,
   unprojectPoint,
   type Area,
@@ -25,6 +26,7 @@ import { formatLocationNumber } from '@/locales/formatNames';
 import { MapControls } from './MapControls';
 import { MapMarker } from './MapMarker';
 import { MapOverlay } from './MapOverlay';
+import { MapScaleBar } from './MapScaleBar';
 import { PositionDot } from './PositionDot';
 
 const FOCUS_SCALE = 1.8;
@@ -92,6 +94,9 @@ export function AreaMap({
         aspectRatio={getMapAspectRatio(bounds)}
         initialFocus={initialFocus && projectPosition(bounds, initialFocus)}
         initialScale={initialFocus ? FOCUS_SCALE : WHOLE_MAP_SCALE}
+        renderOverlay={({ size, scale }) => (
+          <MapScaleBar pointsPerKm={size.width / getMapWidthKm(bounds)} scale={scale} />
+        )}
         onTap={onSelectPosition && ((point) => onSelectPosition(unprojectPoint(bounds, point)))}
       >
         {({ size, scale }) => (

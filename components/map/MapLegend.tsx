@@ -16,7 +16,7 @@ import { getClosureLayer, type MapLayer } from './mapLayers';
 import { PositionDot } from './PositionDot';
 
 const SWATCH_SIZE = { width: 22, height: 16 };
-const SWATCH_PATH = 'M4 1H18Q21 1 21 4V12Q21 15 18 15H4Q1 15 1 12V4Q1 1 4 1Z';
+const SWATCH_PATH = 'M2.5 .5h9q2 0 2 2v5q0 2-2 2h-9q-2 0-2-2v-5q0-2 2-2Z';
 const CLOSURE_LAYERS = [
   'closure',
   'conservation',
@@ -27,7 +27,7 @@ const CLOSURE_LAYERS = [
 
 function LayerSwatch({ layer }: { layer: MapLayer }): ReactElement {
   return (
-    <Svg {...SWATCH_SIZE}>
+    <Svg {...SWATCH_SIZE} viewBox="0 0 14 10">
       <Path d={SWATCH_PATH} fill={colors.mapAreaWater} />
       <LayerShapes layer={layer} paths={[SWATCH_PATH]} />
     </Svg>
@@ -40,7 +40,7 @@ function LegendEntry({ label, children }: { label: string; children: ReactNode }
       <View aria-hidden style={styles.symbol}>
         {children}
       </View>
-      <Text variant="footnote" color="textPrimary">
+      <Text variant="caption" color="textPrimary">
         {label}
       </Text>
     </Row>
@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     padding: spacing.row,
     paddingRight: 0,
   },
-  entry: { minWidth: '50%', maxWidth: '100%', paddingRight: spacing.sm },
+  entry: { minWidth: '50%', maxWidth: '100%', gap: 6 },
   symbol: { width: SWATCH_SIZE.width, alignItems: 'center' },
   areaBoundary: { alignSelf: 'stretch', height: 2.5, backgroundColor: colors.primary },
   subareaLine: { alignSelf: 'stretch', height: 1, backgroundColor: colors.mapSubareaLine },

@@ -43,26 +43,40 @@ export function MapScreen({ area, query, closure }: AreaScreenProps): ReactEleme
           setSelectedPosition(position);
         }}
       />
-      <ScrollView bounces={false} style={styles.panel} contentContainerStyle={styles.panelContent}>
+      <ScrollView
+        bounces={false}
+        aria-hidden={selectedPosition !== undefined}
+        style={[styles.panel, selectedPosition && styles.hidden]}
+        contentContainerStyle={styles.panelContent}
+      >
         <StaleContentNotice />
-        {selectedPosition ? (
+        <RowGroup inset={0}>
+          <MapLegend area={area} query={query} />
+          <MapAttribution hint={t('map.hint')} />
+        </RowGroup>
+      </ScrollView>
+      {selectedPosition && (
+        <ScrollView
+          bounces={false}
+          style={[styles.panel, styles.selectionPanel]}
+          contentContainerStyle={styles.panelContent}
+        >
           <SelectedPositionCard
             position={selectedPosition}
             date={query.date}
             onClose={() => setSelectedPosition(undefined)}
           />
-        ) : (
-          <RowGroup inset={0}>
-            <MapLegend area={area} query={query} />
-            <MapAttribution hint={t('map.hint')} />
-          </RowGroup>
-        )}
-      </ScrollView>
+          <StaleContentNotice />
+        </ScrollView>
+      )}
     </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
   panel: { flexGrow: 0, maxHeight: '45%' },
+  // The legend keeps its space, so that the map does not move under a tap.
+  hidden: { opacity: 0, pointerEvents: 'none' },
+  selectionPanel: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   panelContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

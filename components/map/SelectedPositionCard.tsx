@@ -1,4 +1,4 @@
-import { detectArea, findClosuresAtPosition, type IsoDate, type Position } from '@saltchuck/domain';
+import { detectArea, findNearbyClosures, type IsoDate, type Position } from '@saltchuck/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -13,6 +13,10 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useContent } from '@/hooks/useContent';
 import { formatLocationNumber } from '@/locales/formatNames';
+import { formatDistance } from '@/locales/formatRules';
+
+/** A polygon closure can be smaller on screen than a fingertip. */
+const TAP_RADIUS_KM = 2;
 
 interface SelectedPositionCardProps {
   position: Position;
@@ -30,7 +34,10 @@ export function SelectedPositionCard({
   const content = useContent();
   const location = detectArea(content, position);
   const query = location && { ...location, date };
-  const closures = query ? findClosuresAtPosition(content, query, position) : [];
+  const nearbyClosures = findNearbyClosures(content, position, date).filter(
+    ({ closure, isInside, distanceKm }) =>
+      isInside || (closure.polygon && distanceKm <= TAP_RADIUS_KM),
+  );
 
   return (
     <RowGroup inset={spacing.row}>
@@ -45,14 +52,22 @@ export function SelectedPositionCard({
           onPress={onClose}
         />
       </Row>
-      {closures.map((closure) => (
-        <ClosureRow key={closure.id} closure={closure} date={date} />
-      ))}
+      {query &&
+        nearbyClosures.map(({ closure, isInside, distanceKm }) => (
+          <ClosureRow
+            key={closure.id}
+            closure={closure}
+            query={query}
+            distanceText={
+              isInside ? t('map.atPin') : t('map.fromPin', { distance: formatDistance(distanceKm) })
+            }
+          />
+        ))}
       {query && (
         <ListRow
           title={t('regulations.closures.seeLimits', { location: formatLocationNumber(query) })}
           titleColor="primary"
-          subtitle={closures.length === 0 && t('map.noClosures')}
+          subtitle={nearbyClosures.length === 0 && t('map.noClosures')}
           onPress={() => openArea(query)}
         />
       )}

@@ -11,7 +11,7 @@ import { formatAreaName } from '@/locales/formatNames';
 import { AreaHero } from './AreaHero';
 import { AreaPickers } from './AreaPickers';
 import { AreaScrollView, type AreaScrollHandle } from './AreaScrollView';
-import { ClosureSections } from './ClosureSections';
+import { ClosureSections, InsideClosureNotices } from './ClosureSections';
 import { LastUpdated } from './LastUpdated';
 import { LimitsOverview } from './LimitsOverview';
 import type { AreaScreenProps } from './RequireArea';
@@ -50,6 +50,7 @@ export function AreaScreen({ area, query, speciesId }: AreaScreenProps): ReactEl
       </Text>
       <AreaPickers area={area} query={query} />
       <StaleContentNotice />
+      <InsideClosureNotices query={query} />
       <LastUpdated />
       <LimitsOverview
         entries={entries}

@@ -7,8 +7,7 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenFrame } from '@/components/ui/Screen';
@@ -23,7 +22,7 @@ const TITLE_BAR_OFFSET = 140;
 
 export interface AreaScrollHandle {
   /** Scrolls `view` to `margin` points below the title bar. */
-  scrollToView: (view: View | null, margin?: number) => void;
+  scrollToView: (view: View | null, margin?: number) => Promise<void>;
 }
 
 interface AreaScrollViewProps {
@@ -37,12 +36,12 @@ export function AreaScrollView({ query, ref, children }: AreaScrollViewProps): R
   const contentRef = useRef<View>(null);
   const [isAtTop, setIsAtTop] = useState(true);
   const refreshControl = useRefreshControl(useContentRefresh());
-  const isMotionReduced = useReducedMotion();
   const titleBarHeight =
     useSafeAreaInsets().top + spacing.lg + sizes.header * useWindowDimensions().fontScale;
 
   useImperativeHandle(ref, () => ({
-    scrollToView(view, margin = 0) {
+    async scrollToView(view, margin = 0) {
+      const isMotionReduced = await AccessibilityInfo.isReduceMotionEnabled();
       if (!contentRef.current) return;
       view?.measureLayout(contentRef.current, (_x, y) =>
         scrollRef.current?.scrollTo({ y: y - titleBarHeight - margin, animated: !isMotionReduced }),

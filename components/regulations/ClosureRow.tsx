@@ -1,16 +1,16 @@
-import type { Closure, IsoDate, NearbyClosure } from '@saltchuck/domain';
+import type { Closure, LocationQuery } from '@saltchuck/domain';
 import { upperFirst } from 'es-toolkit/string';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
 import { useContent } from '@/hooks/useContent';
 import { formatDateRange } from '@/locales/formatDates';
-import { formatDistance, formatSpeciesList } from '@/locales/formatRules';
+import { formatClosureExtent, formatSpeciesList, preventHyphenBreaks } from '@/locales/formatRules';
 
 import { openClosure } from './areaNavigation';
 import { ClosurePill } from './ClosurePill';
@@ -18,46 +18,47 @@ import { NewClosurePill } from './NewClosurePill';
 
 interface ClosureRowProps {
   closure: Closure;
-  date: IsoDate;
-  proximity?: NearbyClosure;
+  query: LocationQuery;
+  distanceText?: string;
 }
 
-export function ClosureRow({ closure, date, proximity }: ClosureRowProps): ReactElement {
-  const { t } = useTranslation();
+export function ClosureRow({ closure, query, distanceText }: ClosureRowProps): ReactElement {
   const content = useContent();
+  const needsExtent = !closure.polygon && query.subareaId === undefined;
   return (
-    <Touchable onPress={() => openClosure(closure, date)} style={styles.row}>
-      <Row wrap gap="xs">
-        <Text variant="strong" style={styles.name}>
-          {closure.name}
-        </Text>
-        <NewClosurePill closures={[closure]} />
-        <ClosurePill closure={closure} date={date} />
-      </Row>
-      <Row align="flex-end">
-        <Column fill>
+    <Touchable onPress={() => openClosure(closure, query.date)} style={styles.row}>
+      <Column fill gap="xs">
+        <Row wrap gap="xs" justify="space-between">
+          <Text variant="strong">{closure.name}</Text>
+          {distanceText !== undefined && (
+            <Text variant="footnote" weight="semibold">
+              {distanceText}
+            </Text>
+          )}
+        </Row>
+        <Row wrap>
+          <NewClosurePill closures={[closure]} />
+          <ClosurePill closure={closure} date={query.date} />
           <Text variant="footnote" color="textPrimary">
             {upperFirst(formatSpeciesList(content, closure.speciesIds))}
           </Text>
-          <Text variant="footnote">{formatDateRange(closure.start, closure.end)}</Text>
-        </Column>
-        {proximity && (
-          <Text
-            variant="footnote"
-            weight="semibold"
-            color={proximity.isInside ? 'textPrimary' : undefined}
-          >
-            {proximity.isInside
-              ? t('regulations.closures.inside')
-              : formatDistance(proximity.distanceKm)}
-          </Text>
+        </Row>
+        {needsExtent && (
+          <Text variant="footnote">{preventHyphenBreaks(formatClosureExtent(closure))}</Text>
         )}
-      </Row>
+        <Text variant="footnote">{formatDateRange(closure.start, closure.end)}</Text>
+      </Column>
+      <Icon name="chevron-right" size="md" color="textMuted" />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { gap: spacing.xxs, paddingHorizontal: spacing.row, paddingVertical: 10 },
-  name: { flexGrow: 1 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.row,
+    paddingRight: spacing.sm,
+    paddingVertical: 10,
+  },
 });

@@ -20,7 +20,6 @@ import { Card } from '@/components/ui/Card';
 import { StackHeader } from '@/components/ui/Header';
 import { Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
-import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -36,11 +35,11 @@ import { formatClosureExtent, formatDistance, formatSpeciesList } from '@/locale
 
 import { openArea, openMap } from './areaNavigation';
 import { ClosurePill } from './ClosurePill';
+import { InsideClosureNotice } from './InsideClosureNotice';
 import { LastUpdated } from './LastUpdated';
 import { NewClosurePill } from './NewClosurePill';
 import type { AreaScreenProps } from './RequireArea';
 import { ShellfishCheck } from './ShellfishCheck';
-import { CLOSURE_STYLES } from './statusStyles';
 
 const PREVIEW_HEIGHT = 190;
 const POLYGON_MAP_WIDTH = 800;
@@ -104,16 +103,12 @@ function ClosureDetail({
         <Text role="heading" variant="heading">
           {closure.name}
         </Text>
-        <ClosurePill closure={closure} date={date} />
+        <ClosurePill closure={closure} date={today} />
         <NewClosurePill closures={closures} />
       </Row>
       {closure.description !== '' && <Text>{closure.description}</Text>}
       {insidePosition && isClosureActive(closure, today) && (
-        <Notice
-          {...CLOSURE_STYLES[closure.type]}
-          title={t('regulations.closures.insideClosure')}
-          text={t('regulations.closures.appliesTo', { species })}
-        />
+        <InsideClosureNotice closure={closure} />
       )}
       <RowGroup>
         <ListRow icon="fish" title={upperFirst(species)} />

@@ -1,4 +1,4 @@
-import type { Closure, IsoDate, LocationQuery, NearbyClosure } from '@saltchuck/domain';
+import type { Closure, LocationQuery, NearbyClosure } from '@saltchuck/domain';
 import { compact, partition, sortBy, uniq } from 'es-toolkit/array';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,12 +9,15 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
+import { useToday } from '@/hooks/useClock';
 import { useClosureDistances, useClosures, useNewClosureCount } from '@/hooks/useClosures';
 import { useContent } from '@/hooks/useContent';
-import { formatSpeciesList } from '@/locales/formatRules';
+import { formatDistance, formatSpeciesList } from '@/locales/formatRules';
 
+import { openClosure } from './areaNavigation';
 import { ClosureRow } from './ClosureRow';
 import { CollapsibleRows } from './CollapsibleRows';
+import { InsideClosureNotice } from './InsideClosureNotice';
 import { ShellfishCheck } from './ShellfishCheck';
 
 const COLLAPSED_ROW_COUNTS = { closure: 3, contamination: 2, upcoming: 1 };
@@ -22,7 +25,7 @@ const COLLAPSED_ROW_COUNTS = { closure: 3, contamination: 2, upcoming: 1 };
 interface ClosureSectionProps {
   section: keyof typeof COLLAPSED_ROW_COUNTS;
   closures: Closure[];
-  date: IsoDate;
+  query: LocationQuery;
   distances?: NearbyClosure[];
   children?: ReactNode;
 }
@@ -30,7 +33,7 @@ interface ClosureSectionProps {
 function ClosureSection({
   section,
   closures,
-  date,
+  query,
   distances,
   children,
 }: ClosureSectionProps): ReactElement {
@@ -44,6 +47,8 @@ function ClosureSection({
     [({ proximity }) => proximity?.distanceKm ?? Infinity],
   );
   const isSortedByDistance = entries.length > 1 && entries.some(({ proximity }) => proximity);
+  const formatProximity = ({ isInside, distanceKm }: NearbyClosure): string =>
+    isInside ? t('regulations.closures.inside') : formatDistance(distanceKm);
   const details = compact([
     newCount > 0 && t('regulations.closures.newCount', { total: newCount }),
     isSortedByDistance && t('regulations.closures.nearestFirst'),
@@ -53,8 +58,13 @@ function ClosureSection({
     <Section title={t(`regulations.closures.sections.${section}`)} detail={details.join(' · ')}>
       <CollapsibleRows
         collapsedRowCount={COLLAPSED_ROW_COUNTS[section]}
-        rows={entries.map((entry) => (
-          <ClosureRow key={entry.closure.id} date={date} {...entry} />
+        rows={entries.map(({ closure, proximity }) => (
+          <ClosureRow
+            key={closure.id}
+            closure={closure}
+            query={query}
+            distanceText={proximity && formatProximity(proximity)}
+          />
         ))}
         footer={children}
       />
@@ -79,16 +89,30 @@ function ShellfishWarning({ closures }: { closures: Closure[] }): ReactElement {
   );
 }
 
+/** Warns, above the limits, of each fishing closure that the device is inside. */
+export function InsideClosureNotices({ query }: { query: LocationQuery }): ReactNode {
+  const today = useToday();
+  const distances = useClosureDistances(useClosures({ ...query, date: today }).current);
+  return distances
+    .filter(({ closure, isInside }) => isInside && closure.type === 'closure')
+    .map(({ closure }) => (
+      <InsideClosureNotice
+        key={closure.id}
+        closure={closure}
+        onPress={() => openClosure(closure)}
+      />
+    ));
+}
+
 export function ClosureSections({ query }: { query: LocationQuery }): ReactElement {
   const { t } = useTranslation();
-  const { date } = query;
   const { current, upcoming } = useClosures(query);
   const distances = useClosureDistances(current);
   const [closures, contaminationAreas] = partition(current, ({ type }) => type === 'closure');
 
   return (
     <>
-      <ClosureSection section="closure" closures={closures} date={date} distances={distances}>
+      <ClosureSection section="closure" closures={closures} query={query} distances={distances}>
         {closures.length === 0 && (
           <ListRow
             title={t('regulations.closures.none')}
@@ -100,13 +124,15 @@ export function ClosureSections({ query }: { query: LocationQuery }): ReactEleme
         <ClosureSection
           section="contamination"
           closures={contaminationAreas}
-          date={date}
+          query={query}
           distances={distances}
         >
           <ShellfishWarning closures={contaminationAreas} />
         </ClosureSection>
       )}
-      {upcoming.length > 0 && <ClosureSection section="upcoming" closures={upcoming} date={date} />}
+      {upcoming.length > 0 && (
+        <ClosureSection section="upcoming" closures={upcoming} query={query} />
+      )}
     </>
   );
 }

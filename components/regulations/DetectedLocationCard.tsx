@@ -15,12 +15,13 @@ import { useToday } from '@/hooks/useClock';
 import { useClosures } from '@/hooks/useClosures';
 import { useContent } from '@/hooks/useContent';
 import { formatAreaName } from '@/locales/formatNames';
+import { preventHyphenBreaks } from '@/locales/formatRules';
 
 import { openArea } from './areaNavigation';
 import { ClosureCounts } from './ClosureCounts';
 
 const PREVIEW_SIZE = { width: 88, height: 88 };
-const PREVIEW_MAP_WIDTH = 420;
+const PREVIEW_MAP_WIDTH = 130;
 
 export function DetectedLocationCard({
   location,
@@ -45,7 +46,6 @@ export function DetectedLocationCard({
           <View style={styles.preview}>
             <MapPreview
               area={area}
-              closures={closures}
               focus={position}
               size={PREVIEW_SIZE}
               mapWidth={PREVIEW_MAP_WIDTH}
@@ -53,7 +53,12 @@ export function DetectedLocationCard({
           </View>
         )}
         <Column fill gap="xxs">
-          <IconLabel icon="crosshairs-gps" variant="label" color="primary" label={label} />
+          <IconLabel
+            icon="crosshairs-gps"
+            variant="label"
+            color="primary"
+            label={preventHyphenBreaks(label)}
+          />
           <Text variant="heading">{formatAreaName(content, areaId)}</Text>
           <ClosureCounts isProminent closures={closures} />
         </Column>

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
-import { Column } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
@@ -33,27 +33,29 @@ export function NearbyClosureRow({
   return (
     <Touchable onPress={() => openClosure(closure)} style={styles.row}>
       <IconTile icon={icon} tone={tone} />
-      <Column fill align="flex-start" style={styles.texts}>
-        <Text variant="strong">{closure.name}</Text>
-        <Text variant="footnote">
-          <Text variant="footnote" weight="semibold" color={tone}>
-            {status}
+      <Row fill wrap gap="xs" style={styles.body}>
+        <Column align="flex-start" style={styles.texts}>
+          <Text variant="strong">{closure.name}</Text>
+          <Text variant="footnote">
+            <Text variant="footnote" weight="semibold" color={tone}>
+              {status}
+            </Text>
+            {!isInside && t('regulations.nearby.speciesSuffix', { species })}
           </Text>
-          {!isInside && t('regulations.nearby.speciesSuffix', { species })}
-        </Text>
-        {isInside && (
-          <Text variant="footnote">{t('regulations.closures.appliesTo', { species })}</Text>
-        )}
-        <NewClosurePill closures={[closure]} />
-      </Column>
-      {direction && (
-        <Column align="flex-end">
-          <Text variant="headline" weight="bold">
-            {value} <Text variant="footnote">{unit}</Text>
-          </Text>
-          <Text variant="caption">{t(`names.directions.${direction}`)}</Text>
+          {isInside && (
+            <Text variant="footnote">{t('regulations.closures.appliesTo', { species })}</Text>
+          )}
+          <NewClosurePill closures={[closure]} />
         </Column>
-      )}
+        {direction && (
+          <Column align="flex-end">
+            <Text variant="headline" weight="bold">
+              {value} <Text variant="footnote">{unit}</Text>
+            </Text>
+            <Text variant="caption">{t(`names.directions.${direction}`)}</Text>
+          </Column>
+        )}
+      </Row>
       <Icon name="chevron-right" size="md" />
     </Touchable>
   );
@@ -68,5 +70,6 @@ const styles = StyleSheet.create({
     paddingRight: 10,
     paddingVertical: spacing.md,
   },
-  texts: { marginLeft: spacing.sm },
+  body: { marginLeft: spacing.sm },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: '62%' },
 });

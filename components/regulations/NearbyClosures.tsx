@@ -1,4 +1,9 @@
-import { findNearbyClosures, NEARBY_CLOSURE_RADIUS_KM, type PositionFix } from '@saltchuck/domain';
+import {
+  findNearbyClosures,
+  isFixPrecise,
+  NEARBY_CLOSURE_RADIUS_KM,
+  type PositionFix,
+} from '@saltchuck/domain';
 import { router } from 'expo-router';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,8 +25,6 @@ import { NearbyClosureRow } from './NearbyClosureRow';
 import { POSITION_STYLES, type UndetectedStatus } from './statusStyles';
 
 const MIN_ROW_COUNT = 2;
-/** Beyond this error, distances and "inside" need a caveat. */
-const MAX_PRECISE_ACCURACY_M = 100;
 
 function openRegulations(): void {
   router.navigate('/regulations');
@@ -75,7 +78,7 @@ function NearbyClosureList({ fix }: { fix: PositionFix }): ReactElement {
           )
         }
       />
-      {fix.accuracyM > MAX_PRECISE_ACCURACY_M && (
+      {!isFixPrecise(fix) && (
         <IconLabel
           icon="crosshairs-question"
           iconColor="warning"

@@ -7,6 +7,7 @@ import { TabHeader } from '@/components/ui/Header';
 import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
+import { spacing } from '@/constants/theme';
 import { useContentRefresh } from '@/hooks/useContentRefresh';
 
 import { AreasByRegion, AreaSearchResults } from './AreaList';
@@ -21,10 +22,10 @@ export function RegulationsScreen(): ReactElement {
   const isSearching = searchText.trim() !== '';
 
   return (
-    <Screen
-      header={<TabHeader title={t('regulations.title')} subtitle={<LastUpdated />} />}
-      onRefresh={refreshContent}
-    >
+    <Screen header={<TabHeader title={t('regulations.title')} />} onRefresh={refreshContent}>
+      <Column style={styles.subtitle}>
+        <LastUpdated />
+      </Column>
       <SearchField
         label={t('regulations.search.label')}
         value={searchText}
@@ -45,5 +46,6 @@ export function RegulationsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  subtitle: { marginTop: -spacing.xs },
   hidden: { display: 'none' },
 });

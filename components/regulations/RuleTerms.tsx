@@ -1,15 +1,27 @@
 import type { RegulationTerms } from '@saltchuck/domain';
-import { upperFirst } from 'es-toolkit/string';
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconLabel } from '@/components/ui/IconLabel';
 import { Column } from '@/components/ui/Layout';
-import { StatStrip } from '@/components/ui/StatStrip';
+import { StatStrip, type Stat } from '@/components/ui/StatStrip';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
-import { formatLimit, formatSizeLimit } from '@/locales/formatRules';
+
+function getSizeStat(
+  { minSizeCm, maxSizeCm }: RegulationTerms,
+  t: TFunction,
+): Stat & { label: string } {
+  const unit = t('regulations.limits.units.cm');
+  if (minSizeCm && maxSizeCm) {
+    return { label: t('regulations.limits.size'), value: `${minSizeCm}–${maxSizeCm}`, unit };
+  }
+  if (minSizeCm) return { label: t('regulations.limits.minSize'), value: String(minSizeCm), unit };
+  if (maxSizeCm) return { label: t('regulations.limits.maxSize'), value: String(maxSizeCm), unit };
+  return { label: t('regulations.limits.size'), value: t('regulations.limits.anySize') };
+}
 
 /** The daily, possession, size and wild limits of an open species. */
 export function RuleTerms({
@@ -21,13 +33,11 @@ export function RuleTerms({
 }): ReactElement {
   const { t } = useTranslation();
   const { dailyLimit, possessionLimit, wildDailyLimit, limitUnit } = terms;
+  const unit = limitUnit === 'kg' ? t('regulations.limits.units.kg') : undefined;
   const stats = [
-    { label: t('regulations.limits.daily'), value: formatLimit(dailyLimit, limitUnit) },
-    { label: t('regulations.limits.possession'), value: formatLimit(possessionLimit, limitUnit) },
-    {
-      label: t('regulations.limits.size'),
-      value: upperFirst(formatSizeLimit(terms) ?? t('regulations.limits.anySize')),
-    },
+    { label: t('regulations.limits.daily'), value: String(dailyLimit), unit },
+    { label: t('regulations.limits.possession'), value: String(possessionLimit), unit },
+    getSizeStat(terms, t),
   ];
 
   return (
@@ -36,10 +46,10 @@ export function RuleTerms({
         <StatStrip stats={stats} />
       ) : (
         <View style={styles.stats}>
-          {stats.map(({ label, value }) => (
-            <View key={label}>
-              <Text variant="strong">{value}</Text>
-              <Text variant="caption">{label}</Text>
+          {stats.map((stat) => (
+            <View key={stat.label}>
+              <Text variant="strong">{stat.unit ? `${stat.value} ${stat.unit}` : stat.value}</Text>
+              <Text variant="caption">{stat.label}</Text>
             </View>
           ))}
         </View>

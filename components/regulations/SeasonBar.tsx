@@ -21,15 +21,32 @@ import { STATUS_STYLES } from './statusStyles';
 const DAYS_PER_CHARACTER = 8.5;
 const MARKER_WIDTH = 6;
 
-function Segment({ start, end, status }: SeasonSegment): ReactElement {
+function Segment({ segment, date }: { segment: SeasonSegment; date: IsoDate }): ReactElement {
+  const { start, end, status } = segment;
   const dayCount = countDaysBetween(start, end) + 1;
+  const daysBeforeMarker = countDaysBetween(start, date);
+  const daysAfterMarker = countDaysBetween(date, end);
+  const isCurrent = daysBeforeMarker >= 0 && daysAfterMarker >= 0;
+  // The current segment's label takes the wider side of the marker.
+  const labelDayCount = isCurrent ? Math.max(daysBeforeMarker, daysAfterMarker) : dayCount;
+  const alignSelf = daysBeforeMarker > daysAfterMarker ? 'flex-start' : 'flex-end';
   const label = formatShortStatus(status);
-  const backgroundColor = tones[STATUS_STYLES[status.type].tone].border;
+  const tone = tones[STATUS_STYLES[status.type].tone];
+
   return (
     <View style={{ flex: dayCount }}>
-      <View style={[styles.segment, { backgroundColor }]}>
-        {dayCount >= label.length * DAYS_PER_CHARACTER && (
-          <Text variant="tab" weight="semibold" color="textPrimary" numberOfLines={1}>
+      <View
+        style={[styles.segment, { backgroundColor: isCurrent ? colors[tone.color] : tone.border }]}
+      >
+        {labelDayCount >= label.length * DAYS_PER_CHARACTER && (
+          <Text
+            variant="tab"
+            weight="semibold"
+            align="center"
+            color={isCurrent ? 'background' : 'textPrimary'}
+            numberOfLines={1}
+            style={{ alignSelf, width: `${(100 * labelDayCount) / dayCount}%` }}
+          >
             {label}
           </Text>
         )}
@@ -56,7 +73,7 @@ export function SeasonBar({
       <View>
         <View style={styles.bar}>
           {segments.map((segment) => (
-            <Segment key={segment.start} {...segment} />
+            <Segment key={segment.start} segment={segment} date={date} />
           ))}
         </View>
         <View style={[styles.marker, { left: `${elapsedRatio * 100}%` }]} />
@@ -81,7 +98,7 @@ export function SeasonBar({
 const styles = StyleSheet.create({
   container: { gap: spacing.sm, paddingTop: spacing.xs },
   bar: { height: 28, flexDirection: 'row', overflow: 'hidden', borderRadius: radii.sm },
-  segment: { flex: 1, alignItems: 'center', justifyContent: 'center', marginHorizontal: 1 },
+  segment: { flex: 1, justifyContent: 'center', marginHorizontal: 1 },
   marker: {
     position: 'absolute',
     top: -spacing.xs,

@@ -15,7 +15,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useContent } from '@/hooks/useContent';
-import { formatSubareas } from '@/locales/formatRules';
+import { formatSubareas, preventHyphenBreaks } from '@/locales/formatRules';
 
 import { AggregateLimits } from './AggregateLimits';
 import { ClosureRow } from './ClosureRow';
@@ -56,7 +56,7 @@ function VariantCard({ subareaIds, rule }: RuleVariant): ReactElement {
   return (
     <Card style={styles.variant}>
       <Row wrap justify="space-between">
-        <Text variant="strong">{formatSubareas(subareaIds)}</Text>
+        <Text variant="strong">{preventHyphenBreaks(formatSubareas(subareaIds))}</Text>
         {/* An open variant has no pill, because a polygon closure can still cover part of it. */}
         {rule.type !== 'open' && <SpeciesStatusPill type={rule.type} />}
       </Row>
@@ -88,7 +88,7 @@ export function SpeciesDetails({
         <CollapsibleRows
           collapsedRowCount={1}
           rows={closures.map((closure) => (
-            <ClosureRow key={closure.id} closure={closure} date={query.date} />
+            <ClosureRow key={closure.id} closure={closure} query={query} />
           ))}
         />
       )}

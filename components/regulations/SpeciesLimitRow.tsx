@@ -12,7 +12,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { colors, spacing } from '@/constants/theme';
 import { useContent } from '@/hooks/useContent';
 import type { SpeciesEntry } from '@/hooks/useSpeciesSummaries';
-import { formatStatus, formatSubareaRanges } from '@/locales/formatRules';
+import { formatStatus, formatSubareaRanges, preventHyphenBreaks } from '@/locales/formatRules';
 
 import { RuleTerms } from './RuleTerms';
 import { ShellfishCheck } from './ShellfishCheck';
@@ -46,7 +46,7 @@ function CollapsedLimits({
       <Text variant="footnote" weight="semibold" color="textPrimary">
         {formatStatus(rule)}
       </Text>
-      <Text variant="caption">{formatSubareaRanges(subareaIds)}</Text>
+      <Text variant="caption">{preventHyphenBreaks(formatSubareaRanges(subareaIds))}</Text>
     </View>
   ));
 }

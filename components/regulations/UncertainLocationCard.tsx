@@ -10,7 +10,7 @@ import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { formatList, formatLocationNumber } from '@/locales/formatNames';
-import { formatDistance } from '@/locales/formatRules';
+import { formatDistance, preventHyphenBreaks } from '@/locales/formatRules';
 
 import { openArea } from './areaNavigation';
 
@@ -42,7 +42,7 @@ export function UncertainLocationCard({
         color="warning"
         label={t('regulations.nearMe.title')}
       />
-      <Text variant="headline">{title}</Text>
+      <Text variant="headline">{preventHyphenBreaks(title)}</Text>
       <Text color="textSecondary">
         {t(`regulations.nearMe.${detection.cause}`, {
           distance: formatDistance(fix.accuracyM / 1000),

@@ -13,7 +13,7 @@ import {
 import { captureScreen } from '../support/captureScreen';
 
 async function searchAreas(page: Page, text: string) {
-  await page.getByRole('textbox', { name: 'Search by area' }).fill(text);
+  await page.getByRole('textbox', { name: 'Area, subarea or place' }).fill(text);
 }
 
 async function openMap(page: Page) {
@@ -23,6 +23,8 @@ async function openMap(page: Page) {
 
 test('from Home to the limits and the map', async ({ page }) => {
   await browseWithoutAccount(page);
+  await pressButton(page, /Show all/);
+  await page.mouse.wheel(0, 300);
   await captureScreen(page, 'home-closures');
   await pressButton(page, /Five Finger Island/);
   await expect(page.locator('[aria-label="Your position"]')).toBeAttached();
@@ -47,7 +49,7 @@ test('from Home to the limits and the map', async ({ page }) => {
 
   await openMap(page);
   await captureScreen(page, 'map');
-  await page.mouse.click(195, 340);
+  await page.mouse.click(187, 322);
   await expect(getVisibleText(page, /See limits in/)).toBeVisible();
   await captureScreen(page, 'map-selection');
 });
@@ -83,7 +85,7 @@ test('area detection and offline states', async ({ page }) => {
     await setPosition(page, { status });
     await captureScreen(page, `regulations-${status}`);
   }
-  await setPosition(page, { status: 'located', fix: { lat: 49.22, lon: -123.9, accuracyM: 1500 } });
+  await setPosition(page, { status: 'located', fix: { lat: 49.22, lon: -123.9, accuracyM: 2200 } });
   await disconnectBackend(page);
   await pressButton(page, /Save all maps/);
   await expect(getVisibleText(page, /Some maps didn’t save/)).toBeVisible();

@@ -1,3 +1,5 @@
+import CheapRuler from 'cheap-ruler';
+
 import type { Bounds, Position } from '../common';
 
 /** Fractions of a map's width and height from its top left corner; 0 to 1 within its bounds. */
@@ -43,4 +45,10 @@ export function unprojectPoint(bounds: Bounds, { x, y }: MapPoint): Position {
 /** Returns the width of a Web Mercator map of `bounds` divided by its height. */
 export function getMapAspectRatio(bounds: Bounds): number {
   return ((bounds.east - bounds.west) * RADIANS_PER_DEGREE) / getProjectedHeight(bounds);
+}
+
+/** Returns the ground distance across a map of `bounds`, at its middle latitude. */
+export function getMapWidthKm(bounds: Bounds): number {
+  const { lat } = unprojectPoint(bounds, { x: 0.5, y: 0.5 });
+  return new CheapRuler(lat).distance([bounds.west, lat], [bounds.east, lat]);
 }

@@ -33,17 +33,6 @@ export function findClosures(content: Content, query: LocationQuery): LocationCl
   };
 }
 
-/** Returns the active closures that cover `position`, which lies in the location of `query`. */
-export function findClosuresAtPosition(
-  content: Content,
-  query: LocationQuery,
-  position: Position,
-): Closure[] {
-  return findClosures(content, { areaId: query.areaId, date: query.date }).current.filter(
-    (closure) => getClosureCoverage(content, closure, query, position) === 'covered',
-  );
-}
-
 /** Returns the subarea of `insidePosition`, or the closure's only subarea, or else its area. */
 export function getClosureLocation(
   content: Content,

@@ -1,7 +1,8 @@
 import { sumBy } from 'es-toolkit/math';
 
 import type { IsoDate } from '../common';
-import { getCatchLocation, type Catch, type FishingLocation, type Trip } from '../logbook';
+import type { Catch, FishingLocation, Trip } from '../logbook';
+import { getCatchLocation } from '../logbook/catches';
 
 export interface KeptCatch {
   catchRecord: Catch;

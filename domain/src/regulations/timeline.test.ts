@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { addDays } from '../common';
-import { buildContent, buildRegulation } from '../testing/builders';
+import { buildClosure, buildContent, buildRegulation } from '../testing/builders';
 import { getSpeciesStatus } from './status';
 import { findNextChange, getSeasonTimeline } from './timeline';
 
@@ -39,6 +39,19 @@ describe('getSeasonTimeline', () => {
       { start: '2026-04-01', end: '2026-06-30', status: { type: 'nonRetention' } },
       { start: '2026-07-01', end: '2026-07-31', status: { type: 'outOfSeason' } },
       { start: '2026-08-01', end: '2027-03-31', status: { type: 'open' } },
+    ]);
+  });
+
+  it('marks the dates of a whole-area closure as closed', () => {
+    const content = buildContent({
+      regulations: [buildRegulation()],
+      closures: [buildClosure({ speciesIds: ['chinook'], start: '2026-06-01', end: '2026-06-30' })],
+    });
+
+    expect(getSeasonTimeline(content, query)).toMatchObject([
+      { end: '2026-05-31', status: { type: 'open' } },
+      { end: '2026-06-30', status: { type: 'closed' } },
+      { end: '2027-03-31', status: { type: 'open' } },
     ]);
   });
 
