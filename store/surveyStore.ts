@@ -1,6 +1,7 @@
 import {
   DAY_MS,
   getReportedTrips,
+  getSurveyState,
   listFutureTransitions,
   reminderSchema,
   surveyAnswersSchema,
@@ -33,6 +34,7 @@ export interface SurveyStoreState extends ServerSurveys {
   draftByAssignmentId: Record<string, SurveyAnswers>;
   load: () => Promise<void>;
   refresh: () => Promise<void>;
+  hasUnsyncedChanges: () => boolean;
   /** Changes the state at once, and rejects when the draft could not be stored. */
   saveDraft: (assignmentId: string, answers: SurveyAnswers) => Promise<void>;
   discardDraft: (assignmentId: string) => Promise<void>;
@@ -98,6 +100,15 @@ export function createSurveyStore(
         } catch {
           if (refreshNumber === refreshCount) set({ refreshStatus: 'failed' });
         }
+      },
+
+      hasUnsyncedChanges() {
+        const { assignments, draftByAssignmentId } = get();
+        return assignments.some(
+          (assignment) =>
+            assignment.id in draftByAssignmentId &&
+            getSurveyState(assignment, new Date()) === 'open',
+        );
       },
 
       async saveDraft(assignmentId, answers) {

@@ -22,7 +22,8 @@ function SubmittedTripRow({ trip }: { trip: Trip }): ReactElement {
   const today = useToday();
   const location = formatLocationName(useOptionalContent(), trip);
   const date =
-    trip.submittedAt && formatRelativeDate(getFisheryDate(new Date(trip.submittedAt)), today);
+    trip.submittedAt &&
+    formatRelativeDate(getFisheryDate(new Date(trip.submittedAt)), today).replaceAll(' ', '\u00a0');
   return (
     <ListRow
       title={formatDate(trip.date, 'weekdayMonthDay')}

@@ -14,7 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useClock';
 import { useSurveyDraft } from '@/hooks/useSurveyDraft';
 import { useSurveyAnswers } from '@/hooks/useSurveys';
-import { formatSurveyKeyDate, formatSurveyPeriod } from '@/locales/formatSurveys';
+import { formatSurveyKeyDate } from '@/locales/formatSurveys';
 
 import { ResetDraftButton } from './ResetDraftButton';
 import { SurveyCard } from './SurveyCard';
@@ -79,10 +79,10 @@ export function SurveyForm({ survey }: { survey: SurveyAssignment }): ReactEleme
       footer={<SurveySubmitButton survey={survey} />}
     >
       <SurveyCard survey={survey}>
-        <Text>{t('surveys.form.question', { period: formatSurveyPeriod(survey) })}</Text>
+        <Text>{t('surveys.form.question')}</Text>
         <SegmentedControl
           isCompact
-          label={t('surveys.form.questionLabel')}
+          label={t('surveys.form.question')}
           choices={[
             { value: 'true', label: t('surveys.form.fished') },
             { value: 'false', label: t('surveys.form.didNotFish') },

@@ -22,7 +22,7 @@ export function resetNotificationCenter() {
   Object.assign(notificationCenter, createNotificationCenter());
 }
 
-function showNotification(request) {
+function showNotification(request: { identifier: string }) {
   notificationCenter.shownById.set(request.identifier, request);
   notificationCenter.deliveredIds.push(request.identifier);
   notificationCenter.receiveListener?.({ request });
@@ -44,7 +44,7 @@ export function tapNotification(id: string) {
   notificationCenter.tapListener?.(response);
 }
 
-function setListener(name: 'receiveListener' | 'tapListener', listener) {
+function setListener(name: 'receiveListener' | 'tapListener', listener: Listener) {
   notificationCenter[name] = listener;
   return { remove: () => (notificationCenter[name] = undefined) };
 }
@@ -65,12 +65,14 @@ export const expoNotificationsMock = {
     if (request.trigger.date) notificationCenter.scheduledById.set(request.identifier, request);
     else showNotification(request);
   }),
-  cancelScheduledNotificationAsync: async (id) => notificationCenter.scheduledById.delete(id),
+  cancelScheduledNotificationAsync: async (id: string) =>
+    notificationCenter.scheduledById.delete(id),
   cancelAllScheduledNotificationsAsync: async () => notificationCenter.scheduledById.clear(),
-  dismissNotificationAsync: async (id) => notificationCenter.shownById.delete(id),
+  dismissNotificationAsync: async (id: string) => notificationCenter.shownById.delete(id),
   dismissAllNotificationsAsync: async () => notificationCenter.shownById.clear(),
-  addNotificationReceivedListener: (listener) => setListener('receiveListener', listener),
-  addNotificationResponseReceivedListener: (listener) => setListener('tapListener', listener),
+  addNotificationReceivedListener: (listener: Listener) => setListener('receiveListener', listener),
+  addNotificationResponseReceivedListener: (listener: Listener) =>
+    setListener('tapListener', listener),
   getLastNotificationResponse: () => notificationCenter.lastResponse,
   clearLastNotificationResponse: () => (notificationCenter.lastResponse = null),
 };

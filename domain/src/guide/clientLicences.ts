@@ -4,8 +4,9 @@ import { normalizeIdentifier } from '../common';
 import { documentNumberSchema } from '../licence';
 import { MAX_ANGLER_COUNT } from '../logbook';
 
-/** Punctuation, a bullet, a line break, "and", or the "2." of a numbered list. */
-const SEPARATOR_PATTERN = /(?:^|\s)\(?\d{1,2}[.)](?=\s)|[,;|&*•◦▪‣·\t\r\n\u2028]|\band\b/i;
+/** The "2." of a numbered list. Between digit groups it could be the end of a number instead. */
+const LIST_INDEX_PATTERN = /(^\s*|\d{6} +)\(?\d{1,2}[.)](?= |\t)/gm;
+const SEPARATOR_PATTERN = /[,;|&*•◦▪‣·\t\r\n\u2028]|\band\b/i;
 /** Quotation marks, number signs, a final period and invisible formatting characters. */
 const IGNORED_PATTERN = /["“”'‘’#\u200B-\u200F\u202A-\u202E]|\.\s*$/g;
 
@@ -49,7 +50,7 @@ export function parseClientLicences(
   existingNumbers: readonly string[],
 ): LicenceListResult {
   const numbers: string[] = [];
-  for (const entry of text.split(SEPARATOR_PATTERN)) {
+  for (const entry of text.replace(LIST_INDEX_PATTERN, '$1,').split(SEPARATOR_PATTERN)) {
     const result = parseEntry(entry.replace(IGNORED_PATTERN, '').trim());
     if (!Array.isArray(result)) return result;
     numbers.push(...result);

@@ -1,0 +1,67 @@
+import { buildCatch, buildTrip } from '../testing/builders';
+import { prefillSurveyAnswers } from './answers';
+import { surveyTripFormSchema } from './tripForm';
+
+const JULY = { periodStart: '2026-07-01', periodEnd: '2026-07-31' };
+
+describe('prefillSurveyAnswers', () => {
+  it('includes the trips of the first and last day, also without catches', () => {
+    const dates = ['2026-08-01', '2026-07-31', '2026-07-01', '2026-06-30'];
+
+    const { trips } = prefillSurveyAnswers(
+      JULY,
+      dates.map((date) => buildTrip({ date })),
+      {},
+    );
+
+    expect(trips).toMatchObject([
+      { date: '2026-07-01', catches: [] },
+      { date: '2026-07-31', catches: [] },
+    ]);
+  });
+
+  it('sums counts by species and disposition', () => {
+    const trip = buildTrip({ date: '2026-07-04' });
+    const catches = [
+      buildCatch({ speciesId: 'coho', count: 1 }),
+      buildCatch({ speciesId: 'chinook', count: 2, disposition: 'released' }),
+      buildCatch({ speciesId: 'coho', count: 5 }),
+    ];
+
+    expect(prefillSurveyAnswers(JULY, [trip], { [trip.id]: catches }).trips[0].catches).toEqual([
+      { speciesId: 'chinook', kept: 0, released: 2 },
+      { speciesId: 'coho', kept: 6, released: 0 },
+    ]);
+  });
+
+  it('leaves hasFished unanswered when the only trip is guided', () => {
+    const trip = buildTrip({ date: '2026-07-04', guided: true });
+
+    expect(prefillSurveyAnswers(JULY, [trip], {})).toEqual({ hasFished: undefined, trips: [] });
+  });
+});
+
+describe('surveyTripFormSchema', () => {
+  function parseCounts(kept, released) {
+    return surveyTripFormSchema.safeParse({
+      id: 'trip-1',
+      date: '2026-07-04',
+      location: { areaId: '17' },
+      catches: [{ speciesId: 'coho', kept, released }],
+    });
+  }
+
+  it('parses a blank count as 0', () => {
+    expect(parseCounts(' ', '125').data.catches).toEqual([
+      { speciesId: 'coho', kept: 0, released: 125 },
+    ]);
+  });
+
+  it('omits a species whose counts are both 0', () => {
+    expect(parseCounts('0', '0').data.catches).toEqual([]);
+  });
+
+  it.each(['1.5', '-1', '10000', 'two'])('rejects the count %s', (kept) => {
+    expect(parseCounts(kept, '0').error.issues).toMatchObject([{ path: ['catches', 0, 'kept'] }]);
+  });
+});
