@@ -1,4 +1,4 @@
-import type { CatchTotals, Content, ReportFilters } from '@saltchuck/domain';
+import { findSpecies, type CatchTotals, type Content, type ReportFilters } from '@saltchuck/domain';
 
 import { formatDate, formatSeason } from './formatDates';
 import { formatAreaName, formatSpeciesName } from './formatNames';
@@ -19,7 +19,9 @@ export function formatFilterValue(
     case 'areaId':
       return formatAreaName(content, value);
     case 'speciesId':
-      return formatSpeciesName(content, value);
+      return (
+        (content && findSpecies(content, value)?.commonName) ?? formatSpeciesName(content, value)
+      );
   }
 }
 
@@ -33,5 +35,8 @@ export function formatCount(value: number): string {
 }
 
 export function formatKeptAndReleased({ kept, released }: CatchTotals): string {
-  return i18n.t('report.keptAndReleased', { kept, released });
+  return i18n.t('report.keptAndReleased', {
+    kept: formatCount(kept),
+    released: formatCount(released),
+  });
 }

@@ -1,6 +1,5 @@
 import type { ReportTotals } from '@saltchuck/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Column, Row } from '@/components/ui/Layout';
@@ -41,20 +40,16 @@ interface RankingRowProps extends StackedBarProps {
 }
 
 export function RankingRow({ picture, name, totals, maxTotal }: RankingRowProps): ReactElement {
-  const { t } = useTranslation();
-  const description = t('common.labelWithValue', {
-    label: name,
-    value: formatKeptAndReleased(totals),
-  });
   return (
-    <Row accessible role="img" aria-label={description} gap="md" style={styles.row}>
+    <Row accessible gap="md" style={styles.row}>
       {picture}
       <Column fill gap="sm">
-        <Row wrap gap="xs" align="baseline" justify="space-between">
-          <Text variant="strong">{name}</Text>
-          <Text variant="strong">
-            {formatCount(totals.total)} <Text variant="footnote">{t('report.caught')}</Text>
-          </Text>
+        <Row>
+          <Column fill>
+            <Text variant="strong">{name}</Text>
+            <Text variant="footnote">{formatKeptAndReleased(totals)}</Text>
+          </Column>
+          <Text variant="headline">{formatCount(totals.total)}</Text>
         </Row>
         <StackedBar totals={totals} maxTotal={maxTotal} />
       </Column>
@@ -63,6 +58,6 @@ export function RankingRow({ picture, name, totals, maxTotal }: RankingRowProps)
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 60, padding: spacing.sm, paddingRight: spacing.row },
+  row: { padding: spacing.md },
   segment: { minWidth: BAR_HEIGHT, height: BAR_HEIGHT, borderRadius: radii.full },
 });

@@ -7,13 +7,13 @@ import { SpeciesImage } from '@/components/content/SpeciesImage';
 import { CATCH_PICTURE_WIDTH } from '@/components/logbook/CatchRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import { spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { useOptionalContent } from '@/hooks/useContent';
 import { formatFilterValue } from '@/locales/formatReport';
 
 import { RankingRow } from './RankingRow';
 
-const PICTURE_WIDTHS = { areaId: 44, speciesId: CATCH_PICTURE_WIDTH };
+const PICTURE_WIDTHS = { areaId: sizes.row, speciesId: CATCH_PICTURE_WIDTH };
 
 interface RankingSectionProps {
   groupedBy: keyof typeof PICTURE_WIDTHS;
@@ -37,7 +37,7 @@ export function RankingSection({ groupedBy, groups }: RankingSectionProps): Reac
 
   return (
     <Section title={t(`report.rankings.${groupedBy}`)}>
-      <RowGroup inset={spacing.sm + pictureWidth + spacing.md}>
+      <RowGroup inset={pictureWidth + 2 * spacing.md}>
         {groups.map((group) => (
           <RankingRow
             key={group.id}

@@ -2,11 +2,10 @@ import type { ReportFilterOptions, ReportFilters } from '@saltchuck/domain';
 import { uniq } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MenuChip } from '@/components/ui/Chip';
 import { ChoicePicker } from '@/components/ui/ChoicePicker';
-import { Row } from '@/components/ui/Layout';
 import { useOptionalContent } from '@/hooks/useContent';
 import { formatFilterValue, REPORT_FILTER_NAMES } from '@/locales/formatReport';
 import { playHaptic } from '@/services/device/haptics';
@@ -52,13 +51,9 @@ export function ReportFilterRow({
     );
   }
 
-  return (
-    <Row wrap style={styles.row}>
-      {REPORT_FILTER_NAMES.map(renderPicker)}
-    </Row>
-  );
+  return <View style={styles.row}>{REPORT_FILTER_NAMES.map(renderPicker)}</View>;
 }
 
 const styles = StyleSheet.create({
-  row: { rowGap: 0, columnGap: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });

@@ -18,7 +18,7 @@ const MAX_LARGE_TOTAL = 999;
 function LegendLabel({ disposition }: Pick<Catch, 'disposition'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row style={styles.legend}>
+    <Row gap="xs">
       <View style={[styles.swatch, { backgroundColor: SERIES_COLORS[disposition] }]} />
       <Text variant="footnote">{t(`report.${disposition}`)}</Text>
     </Row>
@@ -48,7 +48,6 @@ export function TotalsCard({ report }: { report: CatchReport }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  legend: { gap: 6 },
-  swatch: { width: 10, height: 10, borderRadius: 3 },
+  swatch: { width: 10, height: 10, marginRight: spacing.xxs, borderRadius: 3 },
   note: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
 });

@@ -5,7 +5,13 @@ import { Platform } from 'react-native';
 
 const MARGIN_PT = 40;
 
-export const PAGE_STYLE = `<style>@page { size: letter; margin: ${MARGIN_PT}pt }</style>`;
+export const PAGE_STYLE = `<style>
+  @page {
+    size: letter;
+    margin: ${MARGIN_PT}pt;
+    @bottom-right { content: counter(page) ' / ' counter(pages); font: 8pt sans-serif }
+  }
+</style>`;
 
 export interface PdfService {
   /** Prints `html` on Letter pages with margins, and leaves no file behind. */

@@ -22,6 +22,7 @@ export const DOCUMENT_STYLE = html`<style>
       system-ui,
       sans-serif;
     overflow-wrap: anywhere;
+    text-rendering: geometricPrecision;
     -webkit-print-color-adjust: exact;
     -webkit-text-size-adjust: none;
   }
@@ -85,6 +86,13 @@ export const DOCUMENT_STYLE = html`<style>
   .columns {
     display: flex;
     gap: 18pt;
+  }
+  .columns > :first-child {
+    flex: 1.15;
+  }
+  .columns table {
+    table-layout: auto;
+    overflow-wrap: normal;
   }
   .section-title {
     margin-bottom: 6pt;

@@ -1,4 +1,5 @@
 import {
+  findArea,
   getCatchLocation,
   getCatchOrigin,
   type Content,
@@ -7,7 +8,7 @@ import {
 } from '@saltchuck/domain';
 
 import { formatDate, formatTime } from '@/locales/formatDates';
-import { formatLocationName, formatSpeciesName } from '@/locales/formatNames';
+import { formatLocationNumber } from '@/locales/formatNames';
 import { formatCount, formatFilterValue } from '@/locales/formatReport';
 import { i18n } from '@/locales/i18n';
 
@@ -16,8 +17,8 @@ import { html, type Html } from './html';
 
 const CATCH_COLUMNS = [
   { name: 'date', width: '14%' },
-  { name: 'location', width: '21%' },
-  { name: 'species', width: '18%' },
+  { name: 'location', width: '19%' },
+  { name: 'species', width: '20%' },
   { name: 'count', width: '15%' },
   { name: 'size', width: '10%' },
   { name: 'notes', width: '22%' },
@@ -42,9 +43,9 @@ export function renderRankingTable(
     <table>
       <thead>
         <tr>
-          <th style="width: 48%">${i18n.t(`report.filters.${groupedBy}.label`)}</th>
+          <th>${i18n.t(`report.filters.${groupedBy}.label`)}</th>
           <th class="align-right">${i18n.t('report.kept')}</th>
-          <th class="align-right" style="width: 20%">${i18n.t('report.released')}</th>
+          <th class="align-right">${i18n.t('report.released')}</th>
           <th class="align-right">${i18n.t('report.document.total')}</th>
         </tr>
       </thead>
@@ -58,19 +59,23 @@ export function renderRankingTable(
 /** Each cell names its unit, because WebKit prints the table's header on its first page only. */
 function renderCatchRow(content: Content | undefined, { trip, catchRecord }: ReportEntry): Html {
   const { speciesId, disposition, count, lengthCm, weightKg, time, notes } = catchRecord;
+  const location = getCatchLocation(catchRecord, trip);
   const origin = getCatchOrigin(catchRecord);
   const countLabel = i18n.t(`logbook.totals.${disposition}`, { count });
   return html`<tr>
     <td>${formatDate(trip.date)}<small>${formatTime(time)}</small></td>
     <td>
-      ${formatLocationName(content, getCatchLocation(catchRecord, trip))}
-      <small>${trip.guided && i18n.t('report.document.guided')}</small>
+      ${formatLocationNumber(location)}
+      <small>${content && findArea(content, location.areaId)?.name}</small>
     </td>
     <td>
-      <b>${formatSpeciesName(content, speciesId)}</b>
+      <b>${formatFilterValue(content, 'speciesId', speciesId)}</b>
       <small>${origin && i18n.t(`logbook.origins.${origin}`)}</small>
     </td>
-    <td><span class="swatch ${disposition}"></span>${countLabel}</td>
+    <td>
+      <span class="swatch ${disposition}"></span>${countLabel}
+      <small>${trip.guided && i18n.t('report.document.guided')}</small>
+    </td>
     <td>
       <div>${lengthCm && i18n.t('logbook.lengthCm', { lengthCm })}</div>
       <div>${weightKg && i18n.t('logbook.weightKg', { weightKg })}</div>
