@@ -90,9 +90,8 @@ describe('delivery', () => {
   });
 
   it('retries a delivery that the system rejected', async () => {
-    const { server, appStore } = await launchPhone();
+    const { server, survey, reminders } = await launchPhone();
     server.reminders = buildReminders('open');
-    const { survey, reminders } = appStore.getState().userGroup.stores;
     expoNotificationsMock.scheduleNotificationAsync.mockRejectedValueOnce(new Error('Rejected'));
     await survey.getState().refresh();
 

@@ -45,8 +45,10 @@ export function createReminderStore(
     return {
       async load() {
         await scheduler.loadDeliveries();
-        surveyStore.subscribe(({ assignments }, previousState) => {
-          if (get().status && assignments !== previousState.assignments) void scheduler.applyPlan();
+        surveyStore.subscribe(({ assignments, reminders }, previous) => {
+          const hasChanged =
+            assignments !== previous.assignments || reminders !== previous.reminders;
+          if (hasChanged && get().status) void scheduler.applyPlan();
         });
       },
 

@@ -6,7 +6,7 @@ import { Button, type ButtonProps } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import type { GuideSubmission } from '@/hooks/useGuideSubmission';
-import { useUserStore } from '@/hooks/useStores';
+import { useTripCatches } from '@/hooks/useTrip';
 import { formatDate } from '@/locales/formatDates';
 
 interface GuideSubmitButtonProps extends Omit<ButtonProps, 'label' | 'onPress'> {
@@ -21,7 +21,7 @@ export function GuideSubmitButton({
   ...buttonProps
 }: GuideSubmitButtonProps): ReactElement {
   const { t } = useTranslation();
-  const catches = useUserStore('logbook', (state) => state.catchesByTripId[trip.id]);
+  const catches = useTripCatches(trip.id);
   const [isConfirming, setIsConfirming] = useState(false);
   const isRetry = trip.guideStatus === 'failed';
   const addedCount = trip.clientLicenceNumbers.length;
@@ -45,7 +45,7 @@ export function GuideSubmitButton({
           title={t('guide.confirm.title')}
           text={t('guide.confirm.text', {
             date: formatDate(trip.date, 'weekdayMonthDay'),
-            ...sumCatches(catches ?? []),
+            ...sumCatches(catches),
           })}
           confirmAction={{
             icon: 'send',

@@ -14,7 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { useClientLicenceForm } from '@/hooks/useClientLicenceForm';
 import { useToday } from '@/hooks/useClock';
 import { useGuideSubmission, type GuideSubmission } from '@/hooks/useGuideSubmission';
-import { useUserStore } from '@/hooks/useStores';
+import { useTrip, useTripCatches } from '@/hooks/useTrip';
 import { formatInstant } from '@/locales/formatDates';
 
 import { ClientLicences } from './ClientLicences';
@@ -45,7 +45,7 @@ function SubmitControls(props: { trip: Trip; submission: GuideSubmission }): Rea
 function GuideTripDetail({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const catches = useUserStore('logbook', (state) => state.catchesByTripId[trip.id]) ?? [];
+  const catches = useTripCatches(trip.id);
   const submission = useGuideSubmission(trip);
   const licenceForm = useClientLicenceForm(trip);
   const isEditable = trip.guideStatus !== 'submitted';
@@ -87,7 +87,7 @@ function GuideTripDetail({ trip }: { trip: Trip }): ReactElement {
 
 export function GuideTripScreen({ tripId }: { tripId: string }): ReactElement {
   const { t } = useTranslation();
-  const trip = useUserStore('logbook', (state) => state.trips.find(({ id }) => id === tripId));
+  const trip = useTrip(tripId);
   if (trip?.guided) return <GuideTripDetail trip={trip} />;
 
   return (

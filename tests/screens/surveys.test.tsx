@@ -1,5 +1,5 @@
 import { buildCatch, buildSurveyAssignment, buildTrip, buildUser } from '@saltchuck/domain/testing';
-import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { act, cleanup, screen } from '@testing-library/react-native';
 
 import {
   deliverScheduledNotifications,

@@ -34,6 +34,19 @@ describe('prefillSurveyAnswers', () => {
     ]);
   });
 
+  it('reports a catch under the area of its pin', () => {
+    const trip = buildTrip({ date: '2026-07-04', areaId: '17' });
+
+    const { trips } = prefillSurveyAnswers(JULY, [trip], {
+      [trip.id]: [buildCatch({ areaId: '18' })],
+    });
+
+    expect(trips).toMatchObject([
+      { areaId: '17', catches: [] },
+      { areaId: '18', catches: [{ speciesId: 'chinook', kept: 1 }] },
+    ]);
+  });
+
   it('leaves hasFished unanswered when the only trip is guided', () => {
     const trip = buildTrip({ date: '2026-07-04', guided: true });
 

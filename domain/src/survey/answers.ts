@@ -1,7 +1,13 @@
-import { groupBy, sortBy } from 'es-toolkit/array';
+import { groupBy, sortBy, uniq } from 'es-toolkit/array';
 import { z } from 'zod';
 
-import { sumCatches, type Catch, type CatchTotals, type TripDocument } from '../logbook';
+import {
+  getCatchLocation,
+  sumCatches,
+  type Catch,
+  type CatchTotals,
+  type TripDocument,
+} from '../logbook';
 import { surveyTripSchema, type SurveyAssignment, type SurveyTrip } from './schemas';
 
 export const surveyAnswersSchema = z.object({
@@ -20,6 +26,18 @@ function sumCatchesBySpecies(catches: readonly Catch[]): SurveyCatch[] {
   return sortBy(totals, ['speciesId']);
 }
 
+/** A survey trip has one area, so catches pinned in another area get an entry of their own. */
+function splitTripByArea(trip: TripDocument, catches: readonly Catch[]): SurveyTripAnswer[] {
+  const catchesByAreaId = groupBy(catches, (record) => getCatchLocation(record, trip).areaId);
+  return uniq([trip.areaId, ...Object.keys(catchesByAreaId)]).map((areaId) => ({
+    id: `${trip.id}-${areaId}`,
+    date: trip.date,
+    areaId,
+    subareaId: areaId === trip.areaId ? trip.subareaId : undefined,
+    catches: sumCatchesBySpecies(catchesByAreaId[areaId] ?? []),
+  }));
+}
+
 /** Builds answers from the period's personal trips. A guided trip holds clients' fish. */
 export function prefillSurveyAnswers(
   { periodStart, periodEnd }: Pick<SurveyAssignment, 'periodStart' | 'periodEnd'>,
@@ -29,14 +47,8 @@ export function prefillSurveyAnswers(
   const periodTrips = loggedTrips.filter(
     ({ guided, date }) => !guided && periodStart <= date && date <= periodEnd,
   );
-  const trips = sortBy(periodTrips, ['date', 'startTime']).map(
-    ({ id, date, areaId, subareaId }) => ({
-      id,
-      date,
-      areaId,
-      subareaId,
-      catches: sumCatchesBySpecies(catchesByTripId[id] ?? []),
-    }),
+  const trips = sortBy(periodTrips, ['date', 'startTime']).flatMap((trip) =>
+    splitTripByArea(trip, catchesByTripId[trip.id] ?? []),
   );
   return { hasFished: trips.length > 0 ? true : undefined, trips };
 }
