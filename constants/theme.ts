@@ -4,6 +4,7 @@ export const colors = {
   background: '#07111F',
   backgroundTransparent: 'rgba(7,17,31,0)',
   surface: '#0D1A2D',
+  surfaceTransparent: 'rgba(13,26,45,0)',
   surfaceRaised: '#122036',
   surfaceHigh: '#172845',
   scrim: 'rgba(2,6,12,0.72)',

@@ -26,10 +26,10 @@ function Pin({ markIndex, mark, pin, leaderEnd }: PinPlacement): ReactElement {
   return (
     <G>
       {/* The dark outline keeps the leader visible on a pale body. */}
-      <G stroke={colors.background} strokeOpacity={0.45} strokeWidth={3}>
+      <G stroke={colors.background} strokeOpacity={0.45} strokeWidth={2.5}>
         {leader}
       </G>
-      <G stroke={colors.primary} strokeWidth={1.5}>
+      <G stroke={colors.primary} strokeWidth={1.25}>
         {leader}
       </G>
       <Circle cx={pin.x} cy={pin.y} r={PIN_RADIUS} fill={colors.primary} />

@@ -108,6 +108,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: colors.primary,
   },
-  marks: { flexGrow: 0, maxHeight: '45%' },
+  marks: { flexGrow: 0, maxHeight: '48%' },
   marksContent: { padding: spacing.lg, paddingTop: spacing.xs },
 });

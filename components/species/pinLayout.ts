@@ -4,7 +4,7 @@ import { clamp } from 'es-toolkit/math';
 import type { Point, Size } from '@/components/ui/zoomTransform';
 
 export const PIN_RADIUS = 12;
-export const MARK_RING_RADIUS = 8;
+export const MARK_RING_RADIUS = 10;
 /** The space that the pins take above and below the plate. */
 export const PIN_GUTTER_HEIGHT = 2 * PIN_RADIUS;
 const MIN_PIN_SPACING = 2 * PIN_RADIUS + 10;

@@ -81,6 +81,6 @@ const styles = StyleSheet.create({
     padding: spacing.row,
     paddingLeft: spacing.lg,
   },
-  speed: { rowGap: 0 },
+  speed: { columnGap: spacing.xs, rowGap: 0 },
   measurements: { columnGap: spacing.md, rowGap: 0, marginBottom: spacing.xxs },
 });

@@ -26,7 +26,12 @@ export function ForecastDetails({ view }: { view: ForecastView }): ReactElement 
       )}
       <MarineWarnings view={view} />
       {outlook.type === 'available' ? (
-        <HourlyForecast key={forecast.placeName} hours={outlook.hours} present={outlook.present} />
+        // The key resets the table's scroll offset when its first column changes.
+        <HourlyForecast
+          key={`${forecast.placeName}/${outlook.present?.time}`}
+          hours={outlook.hours}
+          present={outlook.present}
+        />
       ) : (
         <Card>
           <EmptyState

@@ -60,12 +60,14 @@ interface HourColumnProps {
   conditions: HourlyConditions;
   isPresent: boolean;
   today: IsoDate;
+  minWidth: number;
 }
 
 export const HourColumn = memo(function HourColumn({
   conditions,
   isPresent,
   today,
+  minWidth,
 }: HourColumnProps): ReactElement {
   const { t } = useTranslation();
   const { time, precipitationMm } = conditions;
@@ -87,7 +89,7 @@ export const HourColumn = memo(function HourColumn({
       aria-label={t('weather.hourly.columnLabel', texts)}
       gap="sm"
       align="center"
-      style={[styles.column, isDayStart && styles.dayStart]}
+      style={[styles.column, { minWidth }, isDayStart && styles.dayStart]}
     >
       <Text variant="caption" color={isPresent || isDayStart ? 'textPrimary' : 'textMuted'}>
         {isDayStart ? formatDayName(date, today, 'shortWeekday') : texts.hour}
@@ -101,7 +103,12 @@ export const HourColumn = memo(function HourColumn({
 });
 
 const styles = StyleSheet.create({
-  labels: { paddingLeft: spacing.row, paddingRight: spacing.xs },
-  column: { minWidth: 53, paddingHorizontal: spacing.xs },
+  labels: {
+    paddingLeft: spacing.row,
+    paddingRight: spacing.sm,
+    borderRightWidth: 1,
+    borderRightColor: colors.border,
+  },
+  column: { paddingHorizontal: spacing.xs },
   dayStart: { borderLeftWidth: 1, borderLeftColor: colors.borderStrong },
 });

@@ -68,7 +68,7 @@ export function PlaceList({ title, places }: { title: string; places: Place[] })
 
   function describeCache({ name }: Place): string | undefined {
     const fetchedAt = forecasts.find(({ placeName }) => placeName === name)?.conditionsFetchedAt;
-    return fetchedAt && t('weather.cache.text', { time: formatInstant(fetchedAt, today) });
+    return fetchedAt && t('weather.places.savedAt', { time: formatInstant(fetchedAt, today) });
   }
 
   return (

@@ -69,5 +69,5 @@ export function WindCompass({ fromDegrees }: { fromDegrees: number | undefined }
 }
 
 const styles = StyleSheet.create({
-  compass: { width: '39%', maxWidth: 132, aspectRatio: 1 },
+  compass: { width: '38%', maxWidth: 132, aspectRatio: 1 },
 });

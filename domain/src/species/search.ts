@@ -19,6 +19,14 @@ function listSearchEntries(species: Species): { name: string; result: SpeciesSea
   ];
 }
 
+/** Matches "king salmon", whose words occur in different names of `species`. */
+function containsEveryWord(species: Species, text: string): boolean {
+  const entries = listSearchEntries(species);
+  return text
+    .split(/\s+/)
+    .every((word) => entries.some(({ name }) => name.includes(normalizeName(word))));
+}
+
 /** Returns at most one result per species, best match first. Blank `text` matches every species. */
 export function searchSpecies(candidates: readonly Species[], text: string): SpeciesSearchResult[] {
   const query = normalizeName(text);
@@ -31,5 +39,8 @@ export function searchSpecies(candidates: readonly Species[], text: string): Spe
     ...entries.filter(({ name }) => name.startsWith(stem)),
     ...entries.filter(({ name }) => name.includes(stem)),
   ].map(({ result }) => result);
-  return uniqBy(rankedResults, ({ species }) => species.id);
+  const wordResults = candidates
+    .filter((species) => containsEveryWord(species, text))
+    .map((species) => ({ species }));
+  return uniqBy([...rankedResults, ...wordResults], ({ species }) => species.id);
 }

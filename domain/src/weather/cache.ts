@@ -35,13 +35,17 @@ function hasWindForecast({ hourly }: Weather, now: Date): boolean {
   return listRemainingHours(hourly, now).some(({ windKn }) => windKn !== undefined);
 }
 
-/** A source that `response` lacks keeps its value and timestamp from `cached`, if for the same location. */
+/** Fills each source that `response` lacks from a `cached` forecast for the same location. */
 export function mergeForecast(
   cached: CachedForecast | undefined,
   response: Weather & ForecastLocation,
 ): CachedForecast {
+  // One synopsis covers the whole coast, so it is kept at any distance.
+  const { synopsis, synopsisIssued } = cached && !response.synopsis ? cached : response;
   const latest: CachedForecast = {
     ...response,
+    synopsis,
+    synopsisIssued,
     conditionsFetchedAt: response.fetchedAt,
     warningsFetchedAt: response.warnings && response.fetchedAt,
   };
@@ -51,7 +55,6 @@ export function mergeForecast(
   const { current, hourly, conditionsFetchedAt } =
     !hasWindForecast(latest, now) && hasWindForecast(cached, now) ? cached : latest;
   const { warnings, warningsFetchedAt } = latest.warnings ? latest : cached;
-  const { synopsis, synopsisIssued } = latest.synopsis ? latest : cached;
   return {
     ...latest,
     current,
@@ -59,8 +62,6 @@ export function mergeForecast(
     conditionsFetchedAt,
     warnings,
     warningsFetchedAt,
-    synopsis,
-    synopsisIssued,
     marineForecast: latest.marineForecast ?? cached.marineForecast,
   };
 }
