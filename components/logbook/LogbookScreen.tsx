@@ -1,6 +1,6 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { router } from 'expo-router';
-import { useCallback, type ReactElement } from 'react';
+import { router, useNavigation } from 'expo-router';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -17,6 +17,8 @@ import { LogbookNotices } from './LogbookNotices';
 import { LogbookRow } from './LogbookRow';
 import { SeasonSummaryCard } from './SeasonSummaryCard';
 
+/** Limits the rows that FlashList lays out again after each save. */
+const PAGE_ROW_COUNT = 30;
 /** FlashList would otherwise insert a new trip above the visible rows, out of view. */
 const SCROLL_ANCHORING = { disabled: true };
 
@@ -32,12 +34,20 @@ function ListHeader(): ReactElement {
 export function LogbookScreen(): ReactElement {
   const { t } = useTranslation();
   const { items, setTripExpanded } = useLogbookItems();
+  const navigation = useNavigation();
+  const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT);
+  const pagedItems = useMemo(() => items.slice(0, rowCount), [items, rowCount]);
   const refresh = useUserStore('logbook', (state) => state.refresh);
   const refreshControl = useRefreshControl(refresh);
   const renderItem = useCallback<ListRenderItem<LogbookItem>>(
     ({ item: { key, ...rowProps } }) => <LogbookRow {...rowProps} onToggle={setTripExpanded} />,
     [setTripExpanded],
   );
+
+  function addPage(): void {
+    // A covered screen can measure as 0 px high, which also counts as reaching the end.
+    if (navigation.isFocused()) setRowCount(pagedItems.length + PAGE_ROW_COUNT);
+  }
 
   if (items.length === 0) {
     return (
@@ -60,7 +70,9 @@ export function LogbookScreen(): ReactElement {
   return (
     <ScreenFrame header={<LogbookHeader />}>
       <FlashList
-        data={items}
+        data={pagedItems}
+        onEndReached={addPage}
+        onEndReachedThreshold={1.5}
         renderItem={renderItem}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
