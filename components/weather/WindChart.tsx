@@ -14,7 +14,7 @@ import { computeWindChart, type DaySpan } from './windChartGeometry';
 
 export const PLOT_HEIGHT = 64;
 export const CHART_HEIGHT = PLOT_HEIGHT + 20;
-const MIN_LABEL_WIDTHS = { weekday: 80, shortWeekday: 40 };
+const MIN_LABEL_WIDTHS = { weekday: 76, shortWeekday: 40 };
 
 const STROKES = {
   wind: { stroke: colors.info, strokeWidth: 2.5, strokeLinecap: 'round' },

@@ -58,4 +58,8 @@ test('species without pictures', async ({ page }) => {
   await pressButton(page, 'Pacific oyster');
   await expect(getVisibleText(page, 'Picture not saved yet')).toBeVisible();
   await captureScreen(page, 'species-detail-missing-image');
+
+  await pressButton(page, /^Limits/);
+  await expect(page).toHaveURL('/area/17?subareaId=17-12&speciesId=pacific-oyster');
+  await captureScreen(page, 'species-limits');
 });

@@ -15,6 +15,7 @@ describe('searchSpecies', () => {
     ['ling', ['lingcod', 'greenling']],
     ['RED-snapper', ['yelloweye']],
     ['yellow eye', ['yelloweye']],
+    ['ing', ['greenling', 'lingcod', 'chinook']],
     ['marlin', []],
     [' ', ['chinook', 'greenling', 'lingcod', 'yelloweye']],
   ])('ranks the matches of %j', (text, expectedIds) => {

@@ -37,6 +37,7 @@ export function searchSpecies(candidates: readonly Species[], text: string): Spe
   const rankedResults = [
     ...entries.filter(({ name }) => name === query),
     ...entries.filter(({ name }) => name.startsWith(stem)),
+    ...entries.filter(({ name, result }) => !result.alias && name.includes(stem)),
     ...entries.filter(({ name }) => name.includes(stem)),
   ].map(({ result }) => result);
   const wordResults = candidates
