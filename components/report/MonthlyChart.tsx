@@ -12,20 +12,27 @@ import { SERIES_COLORS } from './seriesColors';
 const CHART_HEIGHT = 164;
 /** A narrower chart labels each month with its initial. */
 const MIN_FULL_LABEL_WIDTH = 300;
+const LABEL_FONT_SIZE = textStyles.tab.fontSize;
+const DIGIT_WIDTH_EM = 0.72;
 
-function MonthColumn({
-  column,
-  isNarrow,
-}: {
+interface MonthColumnProps {
   column: ChartColumn;
   isNarrow: boolean;
-}): ReactElement {
+  totalFontSize: number;
+}
+
+/** Returns the font size at which the longest total fits within its column. */
+function getTotalFontSize(months: ReportGroup[], chartWidth: number): number {
+  const digitCount = Math.max(...months.map(({ total }) => String(total).length));
+  return Math.min(LABEL_FONT_SIZE, chartWidth / months.length / (digitCount * DIGIT_WIDTH_EM));
+}
+
+function MonthColumn({ column, isNarrow, totalFontSize }: MonthColumnProps): ReactElement {
   const { month, segments, centerX, totalLabelY, monthLabelY } = column;
   const monthName = formatMonth(month.id, 'shortMonth');
   const labelProps = {
     x: centerX,
     textAnchor: 'middle',
-    fontSize: textStyles.tab.fontSize,
     fill: month.total > 0 ? colors.textPrimary : colors.textMuted,
   } as const;
 
@@ -35,11 +42,11 @@ function MonthColumn({
         <Rect key={type} {...rect} fill={SERIES_COLORS[type]} />
       ))}
       {month.total > 0 && (
-        <SvgText {...labelProps} y={totalLabelY} fontFamily={fonts.bold}>
+        <SvgText {...labelProps} y={totalLabelY} fontFamily={fonts.bold} fontSize={totalFontSize}>
           {month.total}
         </SvgText>
       )}
-      <SvgText {...labelProps} y={monthLabelY} fontFamily={fonts.medium}>
+      <SvgText {...labelProps} y={monthLabelY} fontFamily={fonts.medium} fontSize={LABEL_FONT_SIZE}>
         {isNarrow ? monthName.charAt(0) : monthName}
       </SvgText>
     </G>
@@ -71,6 +78,7 @@ export function MonthlyChart({ months }: { months: ReportGroup[] }): ReactElemen
             key={column.month.id}
             column={column}
             isNarrow={width < MIN_FULL_LABEL_WIDTH}
+            totalFontSize={getTotalFontSize(months, width)}
           />
         ))}
       </Svg>

@@ -49,6 +49,15 @@ test('report of a guide', async ({ page }) => {
   await openReport(page, 'caught by clients');
   await captureScreen(page, 'report-guide');
   await savePdf(page, 'report-guide');
+
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('The storage quota is exceeded', 'QuotaExceededError');
+    };
+  });
+  await pressButton(page, 'Export PDF');
+  await expect(getVisibleText(page, 'Couldn’t export the PDF')).toBeVisible();
+  await captureScreen(page, 'report-export-failed');
 });
 
 test('report without trips', async ({ page }) => {

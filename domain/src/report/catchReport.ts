@@ -55,14 +55,18 @@ function createGroup(id: string): ReportGroup {
 }
 
 function addToTotals(totals: ReportTotals, { disposition, count }: Catch): void {
-  totals[disposition] += count;
+  if (disposition === 'kept') totals.kept += count;
+  else totals.released += count;
   totals.total += count;
 }
 
 function addToGroup(groupById: Map<string, ReportGroup>, id: string, catchRecord: Catch): void {
-  const group = groupById.get(id) ?? createGroup(id);
+  let group = groupById.get(id);
+  if (!group) {
+    group = createGroup(id);
+    groupById.set(id, group);
+  }
   addToTotals(group, catchRecord);
-  groupById.set(id, group);
 }
 
 function rankGroups(groupById: Map<string, ReportGroup>): ReportGroup[] {
