@@ -29,7 +29,7 @@ export function formatCatchTotals(totals: CatchTotals): string {
   const parts = (['kept', 'released'] as const)
     .filter((disposition) => totals[disposition] > 0)
     .map((disposition) => i18n.t(`logbook.totals.${disposition}`, { count: totals[disposition] }));
-  return parts.join(', ') || i18n.t('logbook.totals.none');
+  return parts.map(preventLineBreaks).join(', ') || i18n.t('logbook.totals.none');
 }
 
 /** Formats the time from `start` to `now` as "3 h 21 min". */

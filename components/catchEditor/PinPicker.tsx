@@ -77,7 +77,7 @@ export function PinPicker({ initialPin, trip, onConfirm, onCancel }: PinPickerPr
               {area && (
                 <IconLabel icon="information-outline" label={hint ?? t('catchEditor.pin.hint')} />
               )}
-              <PositionButton onLocate={movePin} />
+              <PositionButton isPrecisionRequired onLocate={movePin} />
               <Button label={t('common.done')} onPress={() => onConfirm(pin)} />
             </>
           }

@@ -16,12 +16,7 @@ import { useUserStore } from '@/hooks/useStores';
 import { useTripCatches } from '@/hooks/useTrip';
 import { useTripUnderWay } from '@/hooks/useTripUnderWay';
 import { formatDate } from '@/locales/formatDates';
-import {
-  formatCatchTotals,
-  formatElapsedTime,
-  joinDetails,
-  preventLineBreaks,
-} from '@/locales/formatLogbook';
+import { formatCatchTotals, formatElapsedTime, joinDetails } from '@/locales/formatLogbook';
 import { formatLocationNumber, formatSpeciesName } from '@/locales/formatNames';
 
 import { TripUnderWaySheet } from './TripUnderWaySheet';
@@ -100,10 +95,7 @@ function TripUnderWayBar({ trip }: { trip: Trip }): ReactElement {
       <Bar
         type="trip"
         title={t('logbook.underWay.title')}
-        subtitle={joinDetails([
-          formatLocationNumber(trip),
-          preventLineBreaks(formatCatchTotals(totals)),
-        ])}
+        subtitle={joinDetails([formatLocationNumber(trip), formatCatchTotals(totals)])}
         detail={elapsedTime}
         onPress={() => setIsSheetOpen(true)}
       />

@@ -1,4 +1,4 @@
-import { recordFix, type RecordedFix } from '@saltchuck/domain';
+import { isFixPrecise, recordFix, type RecordedFix } from '@saltchuck/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,11 +8,16 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useOptionalContent } from '@/hooks/useContent';
 import { useDeviceStore, useServices } from '@/hooks/useStores';
 
-export function PositionButton({
-  onLocate,
-}: {
+interface PositionButtonProps {
+  /** Treats a coarse fix as a failure. */
+  isPrecisionRequired?: boolean;
   onLocate: (fix: RecordedFix) => void;
-}): ReactElement {
+}
+
+export function PositionButton({
+  isPrecisionRequired,
+  onLocate,
+}: PositionButtonProps): ReactElement {
   const { t } = useTranslation();
   const { openSettings } = useServices();
   const content = useOptionalContent();
@@ -20,6 +25,9 @@ export function PositionButton({
   const locateAction = useAsyncAction(async () => {
     const result = await requestPosition();
     if (result.status !== 'located') throw new Error(`Position status is "${result.status}"`);
+    if (isPrecisionRequired && !isFixPrecise(result.fix)) {
+      throw new Error(`Fix has accuracyM ${result.fix.accuracyM}; expected a precise fix`);
+    }
     onLocate(recordFix(content, result.fix, new Date()));
   });
 

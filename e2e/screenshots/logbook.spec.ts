@@ -181,6 +181,25 @@ test('conflicts and guided trips', async ({ page }) => {
   await captureScreen(page, 'trip-submitted');
 });
 
+test('location denial and a failed write', async ({ page }) => {
+  await signIn(page, (await seedNewAccount()).user.email);
+  await setPosition(page, { status: 'denied' });
+  await pressButton(page, 'Log catch');
+  await pressButton(page, 'Save catch');
+  await captureScreen(page, 'catch-location-denied');
+
+  await selectChoice(page, 'Area', '17');
+  await selectChoice(page, 'All species', 'red-rock-crab');
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('Storage quota exceeded');
+    };
+  });
+  await pressButton(page, 'Save catch');
+  await expect(getVisibleText(page, 'Couldn’t save')).toBeVisible();
+  await captureScreen(page, 'catch-save-failed');
+});
+
 test('catch log while signed out', async ({ page }) => {
   await browseWithoutAccount(page);
   await openTab(page, 'Catch Log');

@@ -176,6 +176,16 @@ describe('catch form', () => {
     });
   });
 
+  it('does not pin a coarse fix', async () => {
+    const fix = { lat: 49.2, lon: -123.9, accuracyM: 2000 };
+    await openEditor('lingcod', { position: { status: 'located', fix } });
+
+    await pressControl(/^Location:/);
+    await pressControl('Use my position');
+
+    expect(screen.getByText(/No accurate position yet/)).toBeOnTheScreen();
+  });
+
   it('removes the pin of a saved catch', async () => {
     await seedLogbook([buildTrip()], [buildCatch({ lat: 48.7, lon: -123.9, areaId: '18' })]);
     await launchApp(CATCH_URL);
@@ -376,6 +386,23 @@ describe('catch draft', () => {
     expect(readServerLogbook().catches).toMatchObject([
       { speciesId: 'lingcod', lengthCm: 80, photoKey: expect.any(String) },
     ]);
+  });
+
+  it('is saved on a new trip after another phone deletes its trip', async () => {
+    await openEditor('lingcod', { trip: { areaId: '18' } });
+    const deletedAt = '2026-08-15T16:01:00.000Z';
+    logbookServer.remote.writeLogbook('user-1', {
+      trips: [{ id: buildTrip().id, userId: 'user-1', updatedAt: deletedAt, deletedAt }],
+    });
+
+    await launchApp('/');
+    await pressControl(/Unsaved catch/);
+    await pressControl('Save catch');
+
+    expect(readServerLogbook()).toMatchObject({
+      trips: [{ areaId: '18' }],
+      catches: [{ speciesId: 'lingcod' }],
+    });
   });
 
   it('is resumed by "Log catch" after a restart', async () => {
