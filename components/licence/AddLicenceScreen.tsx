@@ -120,6 +120,6 @@ export function AddLicenceScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  introduction: { paddingHorizontal: spacing.lg, marginBottom: spacing.xs },
+  introduction: { maxWidth: 326, alignSelf: 'center', marginBottom: spacing.xs },
   purchaseRow: { rowGap: 0 },
 });

@@ -1,12 +1,13 @@
 import type { Licence } from '@saltchuck/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
+import { Overlay } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
 import { ZoomView } from '@/components/ui/ZoomView';
 import { colors, radii, spacing } from '@/constants/theme';
@@ -62,13 +63,9 @@ export function LicenceViewer({ licence, part, onClose }: LicenceViewerProps): R
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={part === 'code' ? t('licence.card.code') : t('licence.stamp.title')}
-      onRequestClose={onClose}
+    <Overlay
+      label={part === 'code' ? t('licence.card.code') : t('licence.stamp.title')}
+      onClose={onClose}
     >
       <GestureHandlerRootView
         style={[
@@ -99,7 +96,7 @@ export function LicenceViewer({ licence, part, onClose }: LicenceViewerProps): R
           style={styles.closeButton}
         />
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }
 

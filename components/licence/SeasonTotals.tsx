@@ -8,7 +8,6 @@ import { IconLabel } from '@/components/ui/IconLabel';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing, type ColorName } from '@/constants/theme';
-import { formatList } from '@/locales/formatNames';
 
 const MAX_SEGMENT_COUNT = 10;
 
@@ -68,8 +67,10 @@ function Total({ label, keptCount, limit }: SeasonTotal): ReactElement {
 
 export function SeasonTotals({ totals }: { totals: SeasonTotal[] }): ReactElement {
   const { t } = useTranslation();
-  const limitLabels = totals.flatMap(({ label, limit }) =>
-    limit && limit.label !== label ? [limit.label] : [],
+  const limitScopes = totals.flatMap(({ label, limit }) =>
+    limit && limit.label !== label
+      ? [t('licence.record.limitScope', { label, limitLabel: limit.label })]
+      : [],
   );
   return (
     <Column gap="sm" style={styles.container}>
@@ -78,9 +79,9 @@ export function SeasonTotals({ totals }: { totals: SeasonTotal[] }): ReactElemen
           <Total key={index} {...total} />
         ))}
       </View>
-      {limitLabels.length > 0 && (
+      {limitScopes.length > 0 && (
         <Text variant="caption" color="textSecondary" weight="regular" style={styles.limitScope}>
-          {t('licence.record.limitScope', { limitLabel: formatList(limitLabels) })}
+          {limitScopes.join('\n')}
         </Text>
       )}
     </Column>

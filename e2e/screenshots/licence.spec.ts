@@ -85,7 +85,7 @@ test('refreshing, refresh failed and offline', async ({ page }) => {
   await pressButton(page, 'Back');
   await captureHomeAndLicence(page, 'refreshing');
 
-  await expect(getVisibleText(page, 'Saved copy')).toBeVisible();
+  await expect(getVisibleText(page, 'Not refreshed')).toBeVisible();
   await captureHomeAndLicence(page, 'refresh-failed');
 
   await page.context().setOffline(true);
