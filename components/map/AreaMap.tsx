@@ -18,8 +18,8 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { ZoomView, type ZoomViewHandle } from '@/components/ui/ZoomView';
 import { colors, iconSizes } from '@/constants/theme';
 import { useClosures } from '@/hooks/useClosures';
-import { useContentImage } from '@/hooks/useContentImage';
 import { useMapFocus } from '@/hooks/useMapFocus';
+import { useMapImage } from '@/hooks/useMapImage';
 import { usePositionFix } from '@/hooks/usePosition';
 import { formatLocationNumber } from '@/locales/formatNames';
 
@@ -57,7 +57,7 @@ export function AreaMap({
 }: AreaMapProps): ReactElement {
   const { t } = useTranslation();
   const zoomRef = useRef<ZoomViewHandle>(null);
-  const image = useContentImage(area.mapImageUrl);
+  const image = useMapImage(area);
   const fix = usePositionFix();
   const { current: closures } = useClosures({ areaId: area.id, date });
   const defaultFocus = useMapFocus(area, subareaId);

@@ -13,7 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import { ContentImage } from '@/components/content/ContentImage';
 import type { Size } from '@/components/ui/zoomTransform';
 import { colors } from '@/constants/theme';
-import { useContentImage } from '@/hooks/useContentImage';
+import { useMapImage } from '@/hooks/useMapImage';
 import { usePositionFix } from '@/hooks/usePosition';
 
 import { MapMarker } from './MapMarker';
@@ -44,7 +44,7 @@ export function MapPreview({
 }: MapPreviewProps): ReactElement {
   const { t } = useTranslation();
   const fix = usePositionFix();
-  const image = useContentImage(area.mapImageUrl);
+  const image = useMapImage(area);
   if (image.status !== 'saved') {
     return (
       <ContentImage

@@ -11,6 +11,7 @@ import { ScreenFrame } from '@/components/ui/Screen';
 import { spacing } from '@/constants/theme';
 import { useToday } from '@/hooks/useClock';
 import { useContent } from '@/hooks/useContent';
+import { useMapImage } from '@/hooks/useMapImage';
 import { formatAreaName } from '@/locales/formatNames';
 import { formatRuleDate } from '@/locales/formatRules';
 import { playHaptic } from '@/services/device/haptics';
@@ -24,6 +25,7 @@ export function MapScreen({ area, query, closure }: AreaScreenProps): ReactEleme
   const { t } = useTranslation();
   const content = useContent();
   const subtitle = t('map.subtitle', { date: formatRuleDate(query.date, useToday()) });
+  const isMapVisible = useMapImage(area).status === 'saved';
   const [selectedPosition, setSelectedPosition] = useState<Position>();
 
   return (
@@ -50,10 +52,12 @@ export function MapScreen({ area, query, closure }: AreaScreenProps): ReactEleme
         contentContainerStyle={styles.panelContent}
       >
         <StaleContentNotice />
-        <RowGroup inset={0}>
-          <MapLegend area={area} query={query} />
-          <MapAttribution hint={t('map.hint')} />
-        </RowGroup>
+        {isMapVisible && (
+          <RowGroup inset={0}>
+            <MapLegend area={area} query={query} />
+            <MapAttribution hint={t('map.hint')} />
+          </RowGroup>
+        )}
       </ScrollView>
       {selectedPosition && (
         <ScrollView

@@ -13,7 +13,7 @@ import {
 import { captureScreen } from '../support/captureScreen';
 
 async function searchAreas(page: Page, text: string) {
-  await page.getByRole('textbox', { name: 'Area, subarea or place' }).fill(text);
+  await page.getByRole('textbox', { name: 'Search area or place' }).fill(text);
 }
 
 async function openMap(page: Page) {

@@ -1,5 +1,6 @@
 import {
   buildAggregateLimit,
+  buildArea,
   buildClosure,
   buildContent,
   buildRectangle,
@@ -40,6 +41,7 @@ const clamClosure = buildClosure({
   type: 'contamination',
   category: 'biotoxin',
   speciesIds: ['manila-clam'],
+  start: '2026-04-01',
   subareaIds: ['17-1'],
 });
 const content = buildContent({
@@ -93,7 +95,7 @@ describe('area list', () => {
   it('opens the subarea that a search names', async () => {
     await renderRoute('/regulations');
 
-    await enterText('Area, subarea or place', '17-1');
+    await enterText('Search area or place', '17-1');
     await pressControl(/Subarea 17-1/);
 
     expectText('1 a day, min 62 cm');
@@ -273,6 +275,19 @@ describe('map', () => {
 
     expect(screen.getByLabelText('Boundary map of Area 17')).toBeOnTheScreen();
     expect(screen.getByLabelText('Your position')).toBeOnTheScreen();
+  });
+
+  it('hides a saved image that a newer release has replaced', async () => {
+    const { server, services } = await renderRoute('/area/17/map');
+    jest.spyOn(services.backend, 'downloadImage').mockRejectedValue(new Error('timeout'));
+    server.content = {
+      ...content,
+      areas: [buildArea({ mapImageUrl: 'map-17.ffffffffffffffff.webp' })],
+    };
+
+    await moveAppToForeground();
+
+    expectText('This map isn’t saved yet');
   });
 
   it('names the subarea and the closures at a tapped position', async () => {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { getMapAspectRatio, projectPosition, unprojectPoint } from './projection';
+import { getMapAspectRatio, getMapWidthKm, projectPosition, unprojectPoint } from './projection';
 
 const bounds = { west: -126, south: 48, east: -122, north: 52 };
 
@@ -29,5 +29,11 @@ describe('Web Mercator projection', () => {
 
   it('returns the aspect ratio as width over height', () => {
     expect(getMapAspectRatio(bounds)).toBeCloseTo(0.642, 3);
+  });
+});
+
+describe('getMapWidthKm', () => {
+  it('returns 73 km for one degree of longitude at latitude 49', () => {
+    expect(getMapWidthKm({ west: -124, south: 48.5, east: -123, north: 49.5 })).toBeCloseTo(73, 0);
   });
 });

@@ -31,7 +31,9 @@ export function measureClosureDistances(
     const direction = isInside ? undefined : getCompassDirection(bearingDegrees);
     return [{ closure, isInside, distanceKm, direction }];
   });
-  return uniqBy(sortBy(nearbyClosures, ['distanceKm']), ({ closure }) => closure.id);
+  // At equal distance, a fishing closure precedes a contamination area.
+  const sortedClosures = sortBy(nearbyClosures, ['distanceKm', ({ closure }) => closure.type]);
+  return uniqBy(sortedClosures, ({ closure }) => closure.id);
 }
 
 /** Returns the active closures and contamination areas of any area within 10 km, nearest first. */
