@@ -26,7 +26,7 @@ test('More and account deletion', async ({ page }) => {
 
   await disconnectBackend(page);
   await pressButton(page, 'Delete everything');
-  await expect(getVisibleText(page, 'Nothing was deleted')).toBeVisible();
+  await expect(getVisibleText(page, 'Nothing was removed from this phone')).toBeVisible();
   await captureScreen(page, 'delete-account-failed');
 
   await reconnectBackend(page);

@@ -151,7 +151,7 @@ describe('Account deletion', () => {
 
     await pressControl('Delete everything');
 
-    expect(screen.getByText('Nothing was deleted')).toBeOnTheScreen();
+    expect(screen.getByText('Nothing was removed from this phone')).toBeOnTheScreen();
     expect(await AsyncStorage.getAllKeys()).toEqual(initialKeys);
   });
 
