@@ -3,7 +3,7 @@ import { defineConfig } from '@playwright/test';
 import {
   browserLaunchOptions,
   PHONE_CONTEXT_OPTIONS,
-  PREVIEW_EXPORT_PORT,
+  PREVIEW_EXPORT_URL,
 } from './e2e/support/browser';
 
 /** Set `PREVIEW_URL` to test a running `npm run dev` instead of the export in `build/preview`. */
@@ -18,7 +18,7 @@ export default defineConfig({
   expect: { timeout: 45_000 },
   use: {
     ...PHONE_CONTEXT_OPTIONS,
-    baseURL: PREVIEW_URL ?? `http://127.0.0.1:${PREVIEW_EXPORT_PORT}`,
+    baseURL: PREVIEW_URL ?? PREVIEW_EXPORT_URL,
     launchOptions: browserLaunchOptions,
     actionTimeout: 45_000,
     screenshot: 'only-on-failure',
@@ -27,7 +27,5 @@ export default defineConfig({
     { name: 'acceptance', testDir: 'e2e/acceptance' },
     { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
   ],
-  webServer: PREVIEW_URL
-    ? undefined
-    : { command: 'tsx e2e/support/servePreviewExport.ts', port: PREVIEW_EXPORT_PORT },
+  globalSetup: PREVIEW_URL ? undefined : './e2e/support/servePreviewExport.ts',
 });

@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 import type { LaunchOptions } from '@playwright/test';
 
 export const PREVIEW_EXPORT_PORT = 8090;
+export const PREVIEW_EXPORT_URL = `http://127.0.0.1:${PREVIEW_EXPORT_PORT}`;
 
 export const PHONE_CONTEXT_OPTIONS = {
   viewport: { width: 390, height: 844 },
