@@ -11,6 +11,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useCatchForm } from '@/hooks/useCatchForm';
 import { useOptionalContent } from '@/hooks/useContent';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 
 import { CatchEditorHeader } from './CatchEditorHeader';
 import { CatchNotices } from './CatchNotices';
@@ -32,6 +33,7 @@ interface CatchEditorProps {
 export function CatchEditor({ initialDraft, isRestored = false }: CatchEditorProps): ReactElement {
   const { t } = useTranslation();
   const content = useOptionalContent();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const catchForm = useCatchForm(initialDraft, isRestored);
   const { form, draft, isNewTrip, isEnhancedEditable, wildDailyLimit, saveAction } = catchForm;
   const { control, formState } = form;
@@ -42,7 +44,10 @@ export function CatchEditor({ initialDraft, isRestored = false }: CatchEditorPro
       header={<CatchEditorHeader catchForm={catchForm} />}
       footer={
         <>
-          <CatchNotices notices={catchForm.notices} />
+          <CatchNotices
+            notices={catchForm.notices}
+            isCollapsed={isKeyboardVisible || saveAction.status === 'failed'}
+          />
           <WriteFailureNotice operation="save" action={saveAction} />
           <FormErrorSummary errors={formState.errors} />
           <Button

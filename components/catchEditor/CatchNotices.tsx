@@ -12,7 +12,6 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, spacing, tones } from '@/constants/theme';
-import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import type { NoticeMessage } from '@/locales/formatCatchNotice';
 import { playHaptic } from '@/services/device/haptics';
 
@@ -80,10 +79,12 @@ function HeightLimit({ maxHeight, fallback, children }: HeightLimitProps): React
 }
 
 /** Shows the notices in full where they leave room for the form, and otherwise their titles. */
-export function CatchNotices({ notices }: CatchNoticesProps): ReactNode {
+export function CatchNotices({
+  notices,
+  isCollapsed,
+}: CatchNoticesProps & { isCollapsed: boolean }): ReactNode {
   const { t } = useTranslation();
   const { height, fontScale } = useWindowDimensions();
-  const isKeyboardVisible = useIsKeyboardVisible();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const previousCountRef = useRef(notices.length);
 
@@ -99,7 +100,7 @@ export function CatchNotices({ notices }: CatchNoticesProps): ReactNode {
   const summary = (
     <NoticeSummary
       notices={notices}
-      lineCount={isKeyboardVisible ? 1 : clamp(fittingLineCount, 1, MAX_SUMMARY_LINE_COUNT)}
+      lineCount={isCollapsed ? 1 : clamp(fittingLineCount, 1, MAX_SUMMARY_LINE_COUNT)}
       onPress={() => {
         Keyboard.dismiss();
         setIsSheetOpen(true);
@@ -109,7 +110,7 @@ export function CatchNotices({ notices }: CatchNoticesProps): ReactNode {
 
   return (
     <>
-      {isKeyboardVisible ? (
+      {isCollapsed ? (
         summary
       ) : (
         <HeightLimit

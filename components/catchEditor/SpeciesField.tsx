@@ -18,6 +18,13 @@ import { useSuggestedSpecies } from '@/hooks/useSuggestedSpecies';
 import { formatSpeciesName } from '@/locales/formatNames';
 import { playHaptic } from '@/services/device/haptics';
 
+const MAX_NAME_LINE_LENGTH = 10;
+
+/** Breaks a long name before its last word, so that three tiles still fit in one row. */
+function wrapName(name: string): string {
+  return name.length > MAX_NAME_LINE_LENGTH ? name.replace(/ (\S+)$/, '\n$1') : name;
+}
+
 interface SpeciesChoiceProps {
   selectedId: string;
   onSelect: (speciesId: string) => void;
@@ -47,7 +54,7 @@ function SpeciesTile({
         </View>
       </View>
       <Text variant="strong" color={isSelected ? 'primary' : 'textPrimary'} align="center">
-        {name}
+        {wrapName(name)}
       </Text>
       {isSelected && (
         <View style={styles.checkMark}>
@@ -121,7 +128,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  speciesTile: { flexGrow: 1, flexShrink: 1, minWidth: '30%' },
+  speciesTile: { flexGrow: 1, flexShrink: 1, minWidth: '26%' },
   selectedTile: {
     borderColor: colors.primary,
     backgroundColor: tones.primary.tint,
