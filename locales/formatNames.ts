@@ -5,9 +5,11 @@ import {
   type Content,
   type FishingLocation,
 } from '@saltchuck/domain';
-import { upperFirst } from 'es-toolkit/string';
+import { lowerFirst, upperFirst } from 'es-toolkit/string';
 
 import { i18n } from './i18n';
+
+const PROPER_NOUN_PATTERN = /^(Chinook|Dungeness|Manila|Pacific)\b/;
 
 /** Formats an area as "Area 17, Nanaimo", or as "Area 17" when `content` does not name it. */
 export function formatAreaName(content: Content | undefined, areaId: string): string {
@@ -36,6 +38,11 @@ export function formatSpeciesName(content: Content | undefined, speciesId: strin
   if (speciesId === OTHER_SPECIES_ID) return i18n.t('names.otherSpecies');
   const species = content && findSpecies(content, speciesId);
   return species?.shortName ?? upperFirst(speciesId.replaceAll('-', ' '));
+}
+
+/** Formats a species name for use inside a sentence: "coho", "butter clam", but "Chinook". */
+export function formatMidSentence(name: string): string {
+  return PROPER_NOUN_PATTERN.test(name) ? name : lowerFirst(name);
 }
 
 /** Joins `items` as "a, b and c". Hermes has no `Intl.ListFormat`. */
