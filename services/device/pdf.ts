@@ -28,13 +28,12 @@ function getPrintOptions(html: string): FilePrintOptions {
 
 export const devicePdfService: PdfService = {
   async renderPdf(html) {
-    const { uri } = await printToFileAsync(getPrintOptions(html));
+    // In Expo Go on Android, `uri` is outside the directories that expo-file-system can access.
+    const { uri, base64 } = await printToFileAsync({ ...getPrintOptions(html), base64: true });
     const cacheFile = new File(uri);
-    try {
-      return await cacheFile.bytes();
-    } finally {
-      cacheFile.delete();
-    }
+    if (cacheFile.exists) cacheFile.delete();
+    if (!base64) throw new Error(`printToFileAsync returned no base64 data for ${uri}`);
+    return Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
   },
 
   sharePdf: (fileUri, title) =>
