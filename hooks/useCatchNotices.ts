@@ -5,6 +5,7 @@ import { formatCatchNotice, type NoticeMessage } from '@/locales/formatCatchNoti
 
 import { useToday } from './useClock';
 import { useOptionalContent } from './useContent';
+import { useDeferredLogbook } from './useDeferredLogbook';
 import { useUserStore } from './useStores';
 
 /** Evaluates a catch on `trip`. Either can be unsaved. Returns no notices without content. */
@@ -16,8 +17,7 @@ export function useCatchNotices(
   const today = useToday();
   const userId = useUserStore('account', (state) => state.user.id);
   const licences = useUserStore('licence', (state) => state.licences);
-  const trips = useUserStore('logbook', (state) => state.trips);
-  const catches = useUserStore('logbook', (state) => state.catches);
+  const { trips, catches } = useDeferredLogbook();
 
   return useMemo(() => {
     if (!content || !catchFields) return [];

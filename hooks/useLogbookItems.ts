@@ -3,7 +3,7 @@ import { groupBy } from 'es-toolkit/array';
 import { useCallback, useMemo, useState } from 'react';
 
 import { useToday } from './useClock';
-import { useUserStore } from './useStores';
+import { useDeferredLogbook } from './useDeferredLogbook';
 
 /** One row of the list. A section's rows form one card, from its `isFirst` row to its `isLast`. */
 export type LogbookRowData =
@@ -30,8 +30,7 @@ export function useLogbookItems(): {
   setTripExpanded: (tripId: string, isExpanded: boolean) => void;
 } {
   const today = useToday();
-  const trips = useUserStore('logbook', (state) => state.trips);
-  const catchesByTripId = useUserStore('logbook', (state) => state.catchesByTripId);
+  const { trips, catchesByTripId } = useDeferredLogbook();
   const [isExpandedByTripId, setIsExpandedByTripId] = useState<Record<string, boolean>>({});
 
   const items = useMemo(() => {

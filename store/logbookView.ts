@@ -43,6 +43,14 @@ function reuseIfEqual<Value>(previousValue: Value | undefined, value: Value): Va
   return previousValue !== undefined && isEqual(previousValue, value) ? previousValue : value;
 }
 
+/** Compares by identity, which is enough for items that keep theirs and is far cheaper. */
+function reuseIfSameItems<Item>(previousItems: Item[], items: Item[]): Item[] {
+  const isSame =
+    previousItems.length === items.length &&
+    items.every((item, index) => item === previousItems[index]);
+  return isSame ? previousItems : items;
+}
+
 function compareTripsNewestFirst(first: Trip, second: Trip): number {
   if (first.date !== second.date) return first.date < second.date ? 1 : -1;
   if (first.startTime !== second.startTime) return first.startTime < second.startTime ? 1 : -1;
@@ -56,7 +64,7 @@ function updateTrips(trips: Trip[], changedEntries: TripEntry[]): Trip[] {
     if (trip) tripById.set(trip.id, reuseIfEqual(tripById.get(trip.id), trip));
     else tripById.delete(entry.tripId);
   }
-  return reuseIfEqual(trips, [...tripById.values()].sort(compareTripsNewestFirst));
+  return reuseIfSameItems(trips, [...tripById.values()].sort(compareTripsNewestFirst));
 }
 
 function updateIndex<Value>(
@@ -102,7 +110,7 @@ export function updateLogbookView(
   const catchesByTripId = updateIndex(view.catchesByTripId, changedEntries, selectCatches);
   return {
     trips,
-    catches: reuseIfEqual(
+    catches: reuseIfSameItems(
       view.catches,
       trips.flatMap((trip) => catchesByTripId[trip.id] ?? []),
     ),

@@ -6,9 +6,11 @@ import { StaleContentNotice } from '@/components/content/StaleContentNotice';
 import { FormErrorSummary } from '@/components/logbook/FormErrorSummary';
 import { WriteFailureNotice } from '@/components/logbook/WriteFailureNotice';
 import { Button } from '@/components/ui/Button';
+import { DeferredUpdates } from '@/components/ui/Deferred';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
 import { useCatchForm } from '@/hooks/useCatchForm';
 import { useOptionalContent } from '@/hooks/useContent';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
@@ -76,16 +78,20 @@ export function CatchEditor({ initialDraft, isRestored = false }: CatchEditorPro
         />
       )}
       <StaleContentNotice />
-      <SpeciesField control={control} />
-      <DispositionField control={control} />
-      {isNewTrip && !isAreaDetected && <NewTripAreaField catchForm={catchForm} />}
-      {wildDailyLimit !== undefined && !isEnhancedEditable && (
-        <OriginField control={control} question="origin" wildDailyLimit={wildDailyLimit} />
-      )}
-      <TripHints catchForm={catchForm} />
-      <DetailFields catchForm={catchForm} />
-      {isEnhancedEditable && <EnhancedFields control={control} wildDailyLimit={wildDailyLimit} />}
-      {isNewTrip && isAreaDetected && <NewTripAreaField catchForm={catchForm} />}
+      <DeferredUpdates>
+        <SpeciesField control={control} />
+        <DispositionField control={control} />
+        {isNewTrip && !isAreaDetected && <NewTripAreaField catchForm={catchForm} />}
+        {wildDailyLimit !== undefined && !isEnhancedEditable && (
+          <Section title={t('logbook.fields.origin')}>
+            <OriginField control={control} question="origin" wildDailyLimit={wildDailyLimit} />
+          </Section>
+        )}
+        <TripHints catchForm={catchForm} />
+        <DetailFields catchForm={catchForm} />
+        {isEnhancedEditable && <EnhancedFields catchForm={catchForm} />}
+        {isNewTrip && isAreaDetected && <NewTripAreaField catchForm={catchForm} />}
+      </DeferredUpdates>
       <DiscardGuard
         hasUnsavedChanges={catchForm.hasUnsavedChanges}
         isFinished={catchForm.isFinished}

@@ -7,6 +7,7 @@ import type { ScrollView } from 'react-native';
 import { SignInRequiredNotice } from '@/components/account/SignInRequiredNotice';
 import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/Chip';
+import { Deferred } from '@/components/ui/Deferred';
 import { Screen } from '@/components/ui/Screen';
 import { useToday } from '@/hooks/useClock';
 import { useFullBrightness } from '@/hooks/useFullBrightness';
@@ -78,8 +79,10 @@ function SelectedLicenceScreen({ licence, licences }: SelectedLicenceScreenProps
       <LicenceCard licence={licence} onRefresh={refreshSelectedLicence} />
       <ValidityNotice licence={licence} hasValidLicence={hasValidLicence} />
       <SignInRequiredNotice />
-      <CatchRecord licence={licence} />
-      <LicenceActions licence={licence} />
+      <Deferred>
+        <CatchRecord licence={licence} />
+        <LicenceActions licence={licence} />
+      </Deferred>
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { StatStrip } from '@/components/ui/StatStrip';
 import { useToday } from '@/hooks/useClock';
 import { useOptionalContent } from '@/hooks/useContent';
+import { useDeferredLogbook } from '@/hooks/useDeferredLogbook';
 import { useUserStore } from '@/hooks/useStores';
 
 export function SeasonSummaryCard(): ReactElement {
@@ -14,8 +15,7 @@ export function SeasonSummaryCard(): ReactElement {
   const today = useToday();
   const content = useOptionalContent();
   const userId = useUserStore('account', (state) => state.user.id);
-  const trips = useUserStore('logbook', (state) => state.trips);
-  const catchesByTripId = useUserStore('logbook', (state) => state.catchesByTripId);
+  const { trips, catchesByTripId } = useDeferredLogbook();
   const { tripCount, kept, released, limitProgress } = useMemo(() => {
     const aggregateLimits = content?.aggregateLimits ?? [];
     return summarizeSeason({ trips, catchesByTripId, aggregateLimits, userId, today });

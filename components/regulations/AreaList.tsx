@@ -3,6 +3,7 @@ import { groupBy } from 'es-toolkit/array';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Deferred } from '@/components/ui/Deferred';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
@@ -30,9 +31,15 @@ function AreaSection({
 
 export function AreasByRegion(): ReactNode {
   const areasByRegion = groupBy(useContent().areas, ({ region }) => region);
-  return Object.entries(areasByRegion).map(([region, areas]) => (
+  const [firstSection, ...otherSections] = Object.entries(areasByRegion).map(([region, areas]) => (
     <AreaSection key={region} title={region} results={areas.map((area) => ({ area }))} />
   ));
+  return (
+    <>
+      {firstSection}
+      <Deferred>{otherSections}</Deferred>
+    </>
+  );
 }
 
 export function AreaSearchResults({

@@ -3,6 +3,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { StaleContentNotice } from '@/components/content/StaleContentNotice';
+import { Deferred } from '@/components/ui/Deferred';
 import { Text } from '@/components/ui/Text';
 import { useContent } from '@/hooks/useContent';
 import { useSpeciesSummaries } from '@/hooks/useSpeciesSummaries';
@@ -59,20 +60,22 @@ export function AreaScreen({ area, query, speciesId }: AreaScreenProps): ReactEl
       />
       <ClosureSections query={query} />
       <View ref={limitsRef} collapsable={false}>
-        <SpeciesLimits
-          entries={entries}
-          query={query}
-          group={group}
-          expandedSpeciesId={expandedSpeciesId}
-          scrollTarget={
-            <ScrollTarget
-              key={scrollTargetKey}
-              onReady={(view) => scrollRef.current?.scrollToView(view, SPECIES_SCROLL_MARGIN)}
-            />
-          }
-          onSelectGroup={selectGroup}
-          onExpandSpecies={setExpandedSpeciesId}
-        />
+        <Deferred>
+          <SpeciesLimits
+            entries={entries}
+            query={query}
+            group={group}
+            expandedSpeciesId={expandedSpeciesId}
+            scrollTarget={
+              <ScrollTarget
+                key={scrollTargetKey}
+                onReady={(view) => scrollRef.current?.scrollToView(view, SPECIES_SCROLL_MARGIN)}
+              />
+            }
+            onSelectGroup={selectGroup}
+            onExpandSpecies={setExpandedSpeciesId}
+          />
+        </Deferred>
       </View>
     </AreaScrollView>
   );

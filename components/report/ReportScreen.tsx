@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Deferred } from '@/components/ui/Deferred';
+import { NoTrips } from '@/components/logbook/NoTrips';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useCatchReport } from '@/hooks/useCatchReport';
@@ -35,7 +37,9 @@ function FilteredReportScreen({ header }: ReportScreenProps): ReactElement {
           <TotalsCard report={report} />
           <MonthlySection report={report} />
           <RankingSection groupedBy="areaId" groups={report.topAreas} />
-          <RankingSection groupedBy="speciesId" groups={report.species} />
+          <Deferred>
+            <RankingSection groupedBy="speciesId" groups={report.species} />
+          </Deferred>
         </>
       ) : (
         <EmptyState
@@ -56,7 +60,7 @@ export function ReportScreen({ header }: ReportScreenProps): ReactElement {
 
   return (
     <Screen header={header}>
-      <EmptyState
+      <NoTrips
         picture="chart-bar"
         title={t('report.empty.title')}
         text={t('report.empty.text')}

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,7 +15,7 @@ const TOAST_ICONS = {
 
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
-  const { toast, hideToast } = useDeviceStore('toast', (state) => state);
+  const { toast, hideToast } = useDeferredValue(useDeviceStore('toast', (state) => state));
 
   useEffect(() => {
     if (!toast) return undefined;

@@ -7,6 +7,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 
 import { Card } from '@/components/ui/Card';
+import { Deferred } from '@/components/ui/Deferred';
 import { Section } from '@/components/ui/Section';
 import { colors, maxFontScales, spacing } from '@/constants/theme';
 import { useToday } from '@/hooks/useClock';
@@ -16,6 +17,7 @@ import { HourColumn, RowLabelColumn } from './HourColumn';
 import { WindOverview } from './WindOverview';
 
 const BASE_COLUMN_WIDTH = 52;
+const INITIAL_COLUMN_COUNT = 8;
 
 interface HourlyForecastProps {
   hours: HourlyConditions[];
@@ -42,6 +44,16 @@ export function HourlyForecast({ hours, present }: HourlyForecastProps): ReactEl
     const columnIndex = Math.round((fraction * contentWidth - viewportWidth / 2) / columnWidth);
     scrollRef.current?.scrollTo({ x: Math.max(columnIndex, 0) * columnWidth });
   }
+
+  const columns = hours.map((hour) => (
+    <HourColumn
+      key={hour.time}
+      conditions={hour}
+      isPresent={hour === present}
+      today={today}
+      minWidth={columnWidth}
+    />
+  ));
 
   return (
     <Section
@@ -74,15 +86,8 @@ export function HourlyForecast({ hours, present }: HourlyForecastProps): ReactEl
             onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
             onContentSizeChange={(width) => setContentWidth(width)}
           >
-            {hours.map((hour) => (
-              <HourColumn
-                key={hour.time}
-                conditions={hour}
-                isPresent={hour === present}
-                today={today}
-                minWidth={columnWidth}
-              />
-            ))}
+            {columns.slice(0, INITIAL_COLUMN_COUNT)}
+            <Deferred>{columns.slice(INITIAL_COLUMN_COUNT)}</Deferred>
           </Animated.ScrollView>
           <LinearGradient
             colors={[colors.surfaceTransparent, colors.surface]}
