@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 
 import { createApp } from '@/App';
 import { deviceServices } from '@/deviceServices';
@@ -13,6 +14,9 @@ import { createFakeMediaStore } from './fakes/fakeMediaStore';
 import { withFakePushBanner } from './fakes/FakePushBanner';
 import { createFakePushService } from './fakes/fakePushService';
 import { previewServices } from './preview/previewServices';
+
+// Already on for a phone. In a browser too, it takes the inactive tabs out of the layout.
+enableScreens();
 
 const device = Platform.OS === 'web' ? previewServices : deviceServices;
 const clients = createEmulatorClients();

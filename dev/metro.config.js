@@ -1,5 +1,9 @@
-const path = require('node:path');
-
 const { getDefaultConfig } = require('expo/metro-config');
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.dirname(__dirname)] };
+const rootConfig = require('../metro.config');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [rootConfig.projectRoot];
+config.transformer.getTransformOptions = rootConfig.transformer.getTransformOptions;
+
+module.exports = config;

@@ -93,7 +93,7 @@ export function createValueStorage(
 
     async readValues(keyPrefix, schema) {
       const fullPrefix = scopePrefix + keyPrefix;
-      const entries = await readEntries(await listKeys(database, fullPrefix), schema);
+      const entries = await readEntries(await listKeys(database, fullPrefix), z.compile(schema));
       return new Map(entries.map(([fullKey, value]) => [fullKey.slice(fullPrefix.length), value]));
     },
 
