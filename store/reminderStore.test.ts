@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DAY_MS } from '@saltchuck/domain';
 import { buildSurveyAssignment, buildUser } from '@saltchuck/domain/testing';
 
@@ -8,8 +9,8 @@ import {
   notificationCenter,
 } from '@/tests/support/mockNotifications';
 
-const ASSIGNMENT = buildSurveyAssignment({ id: 'july', openAt: '2026-08-01T07:00:00.000Z' });
-const BEFORE_OPEN = '2026-08-01T06:59:30.000Z';
+const ASSIGNMENT = buildSurveyAssignment({ id: 'july', openAt: '2026-08-01T16:00:00.000Z' });
+const BEFORE_OPEN = '2026-08-01T15:59:30.000Z';
 
 function buildReminders(...states) {
   return states.map((state) => ({
@@ -39,6 +40,30 @@ function listActiveIds() {
 
 beforeEach(() => {
   notificationCenter.permission = { granted: true, canAskAgain: true };
+});
+
+describe('launch', () => {
+  it('registers without a prompt when permission was granted outside the app', async () => {
+    notificationCenter.permission.granted = false;
+    const { services, reminders } = await launchPhone();
+    const register = jest.spyOn(services.pushService, 'register');
+    notificationCenter.permission.granted = true;
+
+    await reminders.getState().refresh();
+
+    expect(register).toHaveBeenCalledTimes(1);
+    expect(expoNotificationsMock.requestPermissionsAsync).not.toHaveBeenCalled();
+  });
+
+  it('does not rewrite unchanged surveys or deliveries', async () => {
+    await launchPhone({ reminders: buildReminders('open') });
+    AsyncStorage.setItem.mockClear();
+
+    await launchPhone({ reminders: buildReminders('open') });
+
+    const writtenKeys = AsyncStorage.setItem.mock.calls.map(([key]) => key);
+    expect(writtenKeys.filter((key) => /survey|reminder/.test(key))).toEqual([]);
+  });
 });
 
 describe('delivery', () => {

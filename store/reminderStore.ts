@@ -52,7 +52,12 @@ export function createReminderStore(
         });
       },
 
-      refresh: async () => applyPermission(await pushService.getPermission()),
+      async refresh() {
+        const permission = await pushService.getPermission();
+        const needsRegistration = permission === 'granted' && get().status !== 'granted';
+        await applyPermission(needsRegistration ? await pushService.register() : permission);
+      },
+
       dispose: scheduler.cancelReminders,
 
       async setRemindersEnabled(areRemindersEnabled) {

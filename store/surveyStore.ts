@@ -9,6 +9,7 @@ import {
   type SurveyAnswers,
 } from '@saltchuck/domain';
 import { omit } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 
@@ -50,9 +51,10 @@ export function createSurveyStore(
     let transitionTimer: ReturnType<typeof setTimeout> | undefined;
     /** Identifies the latest refresh, so that an older response cannot undo a submission. */
     let refreshCount = 0;
+    let storedSurveys: ServerSurveys | undefined;
 
     /** The clock store advances once a minute, but a state must change exactly at its transition. */
-    function watchNextTransition(): void {
+    function scheduleTransitionRefresh(): void {
       clearTimeout(transitionTimer);
       const { assignments, refresh } = get();
       if (signal.aborted || assignments.length === 0) return;
@@ -67,8 +69,10 @@ export function createSurveyStore(
 
     async function saveSurveys(surveys: ServerSurveys): Promise<void> {
       set({ ...surveys, hasFetched: true, refreshStatus: 'idle' });
-      watchNextTransition();
+      scheduleTransitionRefresh();
+      if (isEqual(surveys, storedSurveys)) return;
       await storage.writeValue(SURVEYS_KEY, surveys);
+      storedSurveys = surveys;
     }
 
     return {
@@ -79,9 +83,9 @@ export function createSurveyStore(
       draftByAssignmentId: {},
 
       async load() {
-        const surveys = await storage.readValue(SURVEYS_KEY, serverSurveysSchema);
+        storedSurveys = await storage.readValue(SURVEYS_KEY, serverSurveysSchema);
         const drafts = await storage.readValues(DRAFT_KEY_PREFIX, surveyAnswersSchema);
-        if (surveys) set({ ...surveys, hasFetched: true });
+        if (storedSurveys) set({ ...storedSurveys, hasFetched: true });
         set({ draftByAssignmentId: Object.fromEntries(drafts) });
         signal.addEventListener('abort', () => clearTimeout(transitionTimer));
       },
@@ -90,7 +94,7 @@ export function createSurveyStore(
         refreshCount += 1;
         const refreshNumber = refreshCount;
         set({ refreshStatus: 'refreshing' });
-        watchNextTransition();
+        scheduleTransitionRefresh();
         try {
           const [assignments, reminders] = await Promise.all([
             backend.listSurveyAssignments(userId),

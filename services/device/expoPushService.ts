@@ -7,14 +7,11 @@ import { pushEventSchema, type PushEvent, type PushHandler, type PushService } f
 
 const CHANNEL_ID = 'survey-reminders';
 
-/** The channel is silent, because most survey transitions occur at midnight. */
 async function createAndroidChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: i18n.t('surveys.notifications.reminders'),
     importance: Notifications.AndroidImportance.HIGH,
-    sound: null,
-    enableVibrate: false,
   });
 }
 
@@ -23,10 +20,9 @@ async function requestNotification(
   trigger: Notifications.NotificationTriggerInput,
 ): Promise<void> {
   const { id, title, body } = event.message;
-  await createAndroidChannel();
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, data: event },
+    content: { title, body, data: event, sound: true },
     trigger,
   });
 }
@@ -43,7 +39,6 @@ export function createExpoPushService(): PushService {
     handleNotification: async () => ({
       shouldShowBanner: true,
       shouldShowList: true,
-      // Android shows no banner when this is false.
       shouldPlaySound: true,
       shouldSetBadge: false,
     }),
@@ -59,6 +54,8 @@ export function createExpoPushService(): PushService {
     async register() {
       // Android 13 shows its prompt only once a channel exists.
       await createAndroidChannel();
+      // On Android, even a request that shows no prompt can pause the activity.
+      if ((await Notifications.getPermissionsAsync()).granted) return 'granted';
       const { granted } = await Notifications.requestPermissionsAsync();
       return granted ? 'granted' : 'refused';
     },

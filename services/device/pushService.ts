@@ -20,7 +20,7 @@ export type PushHandler = (event: PushEvent) => void;
 export interface PushService {
   /** Never prompts. */
   getPermission(): Promise<PushPermission>;
-  /** Shows the system's prompt, so it must follow a tap on a control that explains why. */
+  /** Must precede any message. Prompts unless permission is granted, so it then needs a tap. */
   register(): Promise<PushPermission>;
   send(userId: string, message: PushMessage): Promise<void>;
   /** Sends at `time`, also offline or with the app closed. Replaces a message of the same id. */

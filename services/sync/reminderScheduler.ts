@@ -1,5 +1,6 @@
 import type { PlannedReminder } from '@saltchuck/domain';
 import { omit, pickBy } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
 import { limitAsync } from 'es-toolkit/promise';
 import { z } from 'zod';
 
@@ -46,9 +47,10 @@ export function createReminderScheduler({
     await Promise.allSettled([task()]);
   }, 1);
 
-  function saveDeliveries(newDeliveries: Deliveries): Promise<void> {
+  async function saveDeliveries(newDeliveries: Deliveries): Promise<void> {
+    if (isEqual(newDeliveries, deliveries)) return;
     deliveries = newDeliveries;
-    return storage.writeValue(DELIVERIES_KEY, deliveries);
+    await storage.writeValue(DELIVERIES_KEY, deliveries);
   }
 
   async function deliverReminder({ id, assignment, state, time }: PlannedReminder): Promise<void> {

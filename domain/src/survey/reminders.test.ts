@@ -9,26 +9,38 @@ function listPlan(now, serverStates, overrides = {}) {
 }
 
 describe('planReminders', () => {
-  it('plans the server reminder immediately and each later transition at its time', () => {
+  it('plans the server reminder immediately and each later transition', () => {
     expect(listPlan('2026-06-01T00:00:00Z', ['upcoming'])).toEqual([
       ['upcoming', undefined],
-      ['reportingActive', '2026-07-01T07:00:00.000Z'],
-      ['open', '2026-08-01T07:00:00.000Z'],
-      ['missed', '2026-08-20T07:00:00.000Z'],
+      ['reportingActive', '2026-07-01T15:00:00.000Z'],
+      ['open', '2026-08-01T15:00:00.000Z'],
+      ['missed', '2026-08-20T15:00:00.000Z'],
     ]);
+  });
+
+  it.each([
+    ['00:00', '2026-08-01T07:00:00.000Z', '2026-08-01T15:00:00.000Z'],
+    ['12:30', '2026-08-01T19:30:00.000Z', '2026-08-01T19:30:00.000Z'],
+    ['23:00', '2026-08-02T06:00:00.000Z', '2026-08-02T15:00:00.000Z'],
+  ])('schedules a transition at %s between 08:00 and 21:00', (_clockTime, openAt, expectedTime) => {
+    expect(listPlan('2026-07-15T00:00:00Z', [], { openAt })[0]).toEqual(['open', expectedTime]);
+  });
+
+  it('plans a deferred reminder immediately once its transition has passed', () => {
+    expect(listPlan('2026-08-01T12:00:00Z', [])[0]).toEqual(['open', undefined]);
   });
 
   it('omits server reminders of earlier states', () => {
     expect(listPlan('2026-08-15T00:00:00Z', ['upcoming', 'reportingActive', 'open'])).toEqual([
       ['open', undefined],
-      ['missed', '2026-08-20T07:00:00.000Z'],
+      ['missed', '2026-08-20T15:00:00.000Z'],
     ]);
   });
 
   it('omits reportingActive when the survey opens as its period starts', () => {
     expect(listPlan('2026-06-01T00:00:00Z', [], { openAt: '2026-07-01T07:00:00.000Z' })).toEqual([
-      ['open', '2026-07-01T07:00:00.000Z'],
-      ['missed', '2026-08-20T07:00:00.000Z'],
+      ['open', '2026-07-01T15:00:00.000Z'],
+      ['missed', '2026-08-20T15:00:00.000Z'],
     ]);
   });
 

@@ -29,7 +29,11 @@ export const surveyTripFormSchema = z
   }));
 export type SurveyTripForm = z.input<typeof surveyTripFormSchema>;
 
-export function toSurveyTripForm({ areaId, subareaId, ...trip }: SurveyTripAnswer): SurveyTripForm {
+export function convertSurveyTripToForm({
+  areaId,
+  subareaId,
+  ...trip
+}: SurveyTripAnswer): SurveyTripForm {
   return {
     ...trip,
     location: { areaId, subareaId },
