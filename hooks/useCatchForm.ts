@@ -5,11 +5,12 @@ import {
   isFixPrecise,
   resolveCatchDraft,
   type CatchDraft,
+  type IsoInstant,
   type ResolvedCatchDraft,
 } from '@saltchuck/domain';
 import { isEqual } from 'es-toolkit/predicate';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -27,6 +28,8 @@ export interface CatchForm extends ResolvedCatchDraft {
   form: UseFormReturn<CatchDraft>;
   draft: CatchDraft;
   notices: NoticeMessage[];
+  /** When the saved catch was last shared with researchers. */
+  sharedAt?: IsoInstant;
   isNewCatch: boolean;
   /** True when the save also creates a trip. */
   isNewTrip: boolean;
@@ -71,11 +74,10 @@ export function useCatchForm(initialDraft: CatchDraft, isRestored: boolean): Cat
     control: form.control,
     compute: (values: CatchDraft) => ({ ...values }),
   });
-  const resolvedDraft = resolveCatchDraft(draft, context);
+  const resolvedDraft = useMemo(() => resolveCatchDraft(draft, context), [draft, context]);
   const { trip, catchFields, location } = resolvedDraft;
   const notices = useCatchNotices(location && draft.speciesId ? catchFields : undefined, trip);
   const isTripUnavailable = !draft.isNewTrip && !context.savedTrip;
-  const hasUnsavedChanges = isRestored || !isEqual({ ...draft, fix: null }, initialDraft);
 
   function replacePhoto(photoKey: string | null): void {
     const previousPhotoKey = form.getValues('photoKey');
@@ -84,10 +86,11 @@ export function useCatchForm(initialDraft: CatchDraft, isRestored: boolean): Cat
   }
 
   const photoPicker = usePhotoPicker({ shouldRecoverPhoto: isRestored, onImport: replacePhoto });
-  useDraftPersistence(
-    draft,
-    !isFinished && (hasUnsavedChanges || photoPicker.status === 'pending'),
-  );
+  const hasUnsavedChanges =
+    isRestored ||
+    photoPicker.status === 'pending' ||
+    !isEqual({ ...draft, fix: null }, initialDraft);
+  useDraftPersistence(draft, hasUnsavedChanges && !isFinished);
 
   // The first precise fix is kept, because the boat moves on while the form is filled in.
   const needsFix = isNewCatch && !isRestored && !(draft.fix && isFixPrecise(draft.fix));
@@ -110,6 +113,7 @@ export function useCatchForm(initialDraft: CatchDraft, isRestored: boolean): Cat
     form,
     draft,
     notices,
+    sharedAt: context.savedCatch?.enhanced?.sharedAt,
     isNewCatch,
     isNewTrip: context.savedTrip === undefined,
     isTripUnavailable,
