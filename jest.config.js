@@ -11,10 +11,8 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
   'expo',
   'firebase/',
   'internmap',
-  'polylabel',
   'react-native',
   'standard-navigation',
-  'tinyqueue',
 ];
 
 const sharedOptions = {
