@@ -4,6 +4,7 @@ import { NativeDateTimePicker } from './components/ui/NativeDateTimePicker';
 import { setFullBrightness } from './services/device/display';
 import { documentFileStore } from './services/device/fileStore';
 import { devicePdfService } from './services/device/pdf';
+import { listDeniedPhotoSources } from './services/device/photoPicker';
 import { readDevicePosition } from './services/device/position';
 import type { DeviceServices } from './services/services';
 
@@ -12,6 +13,7 @@ export const deviceServices: DeviceServices = {
   fileStore: documentFileStore,
   pdfService: devicePdfService,
   readPosition: readDevicePosition,
+  listDeniedPhotoSources,
   openSettings: () => Linking.openSettings(),
   setFullBrightness,
   DateTimePicker: NativeDateTimePicker,

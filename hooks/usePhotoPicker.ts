@@ -3,15 +3,14 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 
 import {
-  downsizePhoto,
   getPendingPhotoUri,
-  listDeniedPhotoSources,
+  importPickedPhoto,
   pickPhoto,
   type PhotoSource,
 } from '@/services/device/photoPicker';
 
 import { useAsyncAction } from './useAsyncAction';
-import { useUserStore } from './useStores';
+import { useServices, useUserStore } from './useStores';
 
 export interface PhotoPicker {
   status: 'idle' | 'pending' | 'failed';
@@ -26,11 +25,12 @@ interface PhotoPickerOptions {
 }
 
 export function usePhotoPicker({ shouldRecoverPhoto, onImport }: PhotoPickerOptions): PhotoPicker {
+  const { listDeniedPhotoSources } = useServices();
   const importPhoto = useUserStore('logbook', (state) => state.importPhoto);
   const [deniedSources, setDeniedSources] = useState<PhotoSource[]>([]);
   const importAction = useAsyncAction(async (getUri: () => Promise<string | undefined>) => {
     const uri = await getUri();
-    if (uri) onImport(await importPhoto(await downsizePhoto(uri)));
+    if (uri) onImport(await importPickedPhoto(uri, importPhoto));
   });
 
   async function pickPhotoUri(source: PhotoSource): Promise<string | undefined> {
@@ -51,7 +51,7 @@ export function usePhotoPicker({ shouldRecoverPhoto, onImport }: PhotoPickerOpti
       if (status === 'active') readPermissions();
     });
     return () => subscription.remove();
-  }, []);
+  }, [listDeniedPhotoSources]);
 
   return {
     status: importAction.status,

@@ -6,6 +6,7 @@ import type { MediaStore } from './backend/mediaStore';
 import type { DateTimePickerProps } from './device/dateTimePicker';
 import type { FileStore } from './device/fileStore';
 import type { PdfService } from './device/pdf';
+import type { PhotoSource } from './device/photoPicker';
 import type { PositionReader } from './device/position';
 import type { PushService } from './device/pushService';
 
@@ -14,6 +15,7 @@ export interface DeviceServices {
   fileStore: FileStore;
   pdfService: PdfService;
   readPosition: PositionReader;
+  listDeniedPhotoSources: () => Promise<PhotoSource[]>;
   openSettings: () => Promise<void>;
   setFullBrightness: (isEnabled: boolean) => Promise<void>;
   DateTimePicker: ComponentType<DateTimePickerProps>;

@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
@@ -53,16 +54,24 @@ export async function getPendingPhotoUri(): Promise<string | undefined> {
   return result?.assets?.[0]?.uri;
 }
 
+function deleteTemporaryFile(uri: string): void {
+  // Android can return the `content:` URI of the user's own file instead of a copy.
+  if (!uri.startsWith('file:')) return;
+  const file = new File(uri);
+  if (file.exists) file.delete();
+}
+
 async function encodeJpeg(image: ImageRef, qualityPercent: number): Promise<string> {
   const options = { format: SaveFormat.JPEG, compress: qualityPercent / 100, base64: true };
   const { uri, base64 = '' } = await image.saveAsync(options);
   const byteCount = base64.length * BYTES_PER_BASE64_CHARACTER;
   if (byteCount <= TARGET_BYTE_COUNT || qualityPercent <= MIN_QUALITY_PERCENT) return uri;
+  deleteTemporaryFile(uri);
   return encodeJpeg(image, qualityPercent - QUALITY_STEP_PERCENT);
 }
 
 /** Returns the URI of a downsized JPEG copy. It is encoded from pixels, so it has no EXIF data. */
-export async function downsizePhoto(sourceUri: string): Promise<string> {
+async function downsizePhoto(sourceUri: string): Promise<string> {
   const context = ImageManipulator.manipulate(sourceUri);
   // The rendered size has the EXIF orientation applied; the picker's reported size may not.
   const original = await context.renderAsync();
@@ -76,4 +85,13 @@ export async function downsizePhoto(sourceUri: string): Promise<string> {
   } finally {
     for (const sharedObject of [image, original, context]) sharedObject.release();
   }
+}
+
+/** Passes a downsized copy to `importFile`, then deletes it and the original, which has GPS data. */
+export async function importPickedPhoto(
+  pickedUri: string,
+  importFile: (downsizedUri: string) => Promise<string>,
+): Promise<string> {
+  const downsizedUri = await downsizePhoto(pickedUri).finally(() => deleteTemporaryFile(pickedUri));
+  return importFile(downsizedUri).finally(() => deleteTemporaryFile(downsizedUri));
 }

@@ -1,7 +1,17 @@
 import { File, Paths } from 'expo-file-system';
 
 const GRANTED_PERMISSION = { granted: true, canAskAgain: true };
-const PICKED_RESULT = { canceled: false, assets: [{ uri: 'file:///picker/original.heic' }] };
+
+function createCacheFile(name: string): string {
+  const file = new File(Paths.cache, name);
+  file.create({ intermediates: true, overwrite: true });
+  file.write(new Uint8Array([1, 2, 3]));
+  return file.uri;
+}
+
+async function createPickerResult() {
+  return { canceled: false, assets: [{ uri: createCacheFile('original.heic') }] };
+}
 
 export const imagePickerMock = {
   getCameraPermissionsAsync: jest.fn(),
@@ -15,12 +25,10 @@ export const imagePickerMock = {
 
 export const resizeImageMock = jest.fn();
 /** Encodes 5,000 bytes per percent of quality. */
-export const saveImageMock = jest.fn(async ({ compress }: { compress: number }) => {
-  const file = new File(Paths.cache, 'downsized.jpg');
-  file.create({ intermediates: true, overwrite: true });
-  file.write(new Uint8Array([1, 2, 3]));
-  return { uri: file.uri, base64: Buffer.alloc(compress * 500_000).toString('base64') };
-});
+export const saveImageMock = jest.fn(async ({ compress }: { compress: number }) => ({
+  uri: createCacheFile(`downsized-${compress}.jpg`),
+  base64: Buffer.alloc(compress * 500_000).toString('base64'),
+}));
 
 export const imageManipulatorMock = {
   SaveFormat: { JPEG: 'jpeg' },
@@ -39,13 +47,14 @@ export const imageManipulatorMock = {
 };
 
 export function mockPendingPhoto(): void {
-  imagePickerMock.getPendingResultAsync.mockResolvedValue(PICKED_RESULT);
+  imagePickerMock.getPendingResultAsync.mockImplementation(createPickerResult);
 }
 
 /** Grants both permissions and makes both sources return a photo. */
 export function resetImagePicker(): void {
   for (const [name, mock] of Object.entries(imagePickerMock)) {
-    mock.mockResolvedValue(name.includes('Permissions') ? GRANTED_PERMISSION : PICKED_RESULT);
+    if (name.includes('Permissions')) mock.mockResolvedValue(GRANTED_PERMISSION);
+    else mock.mockImplementation(createPickerResult);
   }
   imagePickerMock.getPendingResultAsync.mockResolvedValue(null);
 }
