@@ -2,7 +2,12 @@ import type { CatchNotice, Closure, Content, IsoDate } from '@saltchuck/domain';
 import { uniq } from 'es-toolkit/array';
 
 import { formatDate, formatDateRange, formatSeason } from './formatDates';
-import { formatList, formatLocationNumber, formatSpeciesName } from './formatNames';
+import {
+  formatList,
+  formatLocationNumber,
+  formatMidSentence,
+  formatSpeciesName,
+} from './formatNames';
 import { formatSpeciesList, formatSubareas } from './formatRules';
 import { i18n } from './i18n';
 
@@ -40,7 +45,7 @@ function formatClosureDates({ name, start, end }: Closure): string {
 
 function formatMessage(notice: CatchNotice, context: NoticeContext): Message {
   const { content, speciesId, tripDate, today } = context;
-  const species = formatSpeciesName(content, speciesId);
+  const species = formatMidSentence(formatSpeciesName(content, speciesId));
   const day = t(tripDate === today ? 'today' : 'thatDay');
 
   switch (notice.type) {

@@ -1,4 +1,5 @@
 import {
+  DISPOSITIONS,
   MINUTE_MS,
   type CatchPin,
   type CatchTotals,
@@ -14,6 +15,7 @@ import { formatLocationName, formatLocationNumber } from './formatNames';
 import { i18n } from './i18n';
 
 const NO_BREAK_SPACE = '\u00a0';
+const WORD_JOINER = '\u2060';
 
 /** Joins the parts that are present, as "Guided · 2 kept". */
 export function joinDetails(details: (string | false | undefined)[]): string {
@@ -21,14 +23,14 @@ export function joinDetails(details: (string | false | undefined)[]): string {
 }
 
 export function preventLineBreaks(text: string): string {
-  return text.replaceAll(' ', NO_BREAK_SPACE);
+  return text.replaceAll(' ', NO_BREAK_SPACE).replaceAll('–', `–${WORD_JOINER}`);
 }
 
 /** Formats `totals` as "2 kept, 1 released", without a part that is 0. */
 export function formatCatchTotals(totals: CatchTotals): string {
-  const parts = (['kept', 'released'] as const)
-    .filter((disposition) => totals[disposition] > 0)
-    .map((disposition) => i18n.t(`logbook.totals.${disposition}`, { count: totals[disposition] }));
+  const parts = DISPOSITIONS.filter((disposition) => totals[disposition] > 0).map((disposition) =>
+    i18n.t(`logbook.totals.${disposition}`, { count: totals[disposition] }),
+  );
   return parts.map(preventLineBreaks).join(', ') || i18n.t('logbook.totals.none');
 }
 
@@ -64,5 +66,5 @@ export function formatPinHint(pin: CatchPin, trip: FishingLocation): string | un
 
 /** Formats a trip as "Nanaimo, 17-12 · Aug 15, 2026". */
 export function formatTripName(content: Content | undefined, trip: TripFields): string {
-  return joinDetails([formatLocationName(content, trip), formatDate(trip.date)]);
+  return joinDetails([formatLocationName(content, trip), preventLineBreaks(formatDate(trip.date))]);
 }

@@ -11,10 +11,11 @@ import { ToolsSection } from '@/components/more/ToolsSection';
 import { TabHeader } from '@/components/ui/Header';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
-import { useIsSignedIn, useUserStore } from '@/hooks/useStores';
+import { useIsGuide } from '@/hooks/useIsGuide';
+import { useIsSignedIn } from '@/hooks/useStores';
 
 function SignedInMenu(): ReactElement {
-  const isGuide = useUserStore('account', (state) => state.user.role === 'guide');
+  const isGuide = useIsGuide();
   return (
     <>
       <ProfileCard />

@@ -6,7 +6,7 @@ import { StackHeader } from '@/components/ui/Header';
 import type { CatchForm } from '@/hooks/useCatchForm';
 import { useToday } from '@/hooks/useClock';
 import { formatDate } from '@/locales/formatDates';
-import { joinDetails } from '@/locales/formatLogbook';
+import { joinDetails, preventLineBreaks } from '@/locales/formatLogbook';
 import { formatLocationNumber } from '@/locales/formatNames';
 
 export function CatchEditorHeader({ catchForm }: { catchForm: CatchForm }): ReactElement {
@@ -21,7 +21,10 @@ export function CatchEditorHeader({ catchForm }: { catchForm: CatchForm }): Reac
     <StackHeader
       hasCloseButton
       title={t(isNewCatch ? 'logbook.logCatch' : 'catchEditor.editTitle')}
-      subtitle={joinDetails([tripLabel, location && formatLocationNumber(location)])}
+      subtitle={joinDetails([
+        tripLabel,
+        location && preventLineBreaks(formatLocationNumber(location)),
+      ])}
       trailing={
         !isNewCatch && (
           <DeleteButton

@@ -1,4 +1,4 @@
-import type { CatchDraft } from '@saltchuck/domain';
+import { DISPOSITIONS, type CatchDraft } from '@saltchuck/domain';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,7 @@ export function DispositionField({ control }: { control: Control<CatchDraft> }):
   return (
     <SegmentedControl
       label={t('logbook.fields.disposition')}
-      choices={(['kept', 'released'] as const).map((value) => ({
+      choices={DISPOSITIONS.map((value) => ({
         value,
         icon: DISPOSITION_STYLES[value].icon,
         label: t(`logbook.dispositions.${value}`),

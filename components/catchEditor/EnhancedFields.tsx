@@ -1,6 +1,6 @@
-import { GEAR_TYPES, MAX_HATCHERY_MARK_LENGTH, type CatchDraft } from '@saltchuck/domain';
+import { GEAR_TYPES, MAX_HATCHERY_MARK_LENGTH } from '@saltchuck/domain';
 import type { ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -12,23 +12,27 @@ import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
+import type { CatchForm } from '@/hooks/useCatchForm';
+import { useToday } from '@/hooks/useClock';
+import { formatInstant } from '@/locales/formatDates';
 
 import { MeasurementField } from './MeasurementField';
 import { OriginField } from './OriginField';
 
-interface EnhancedFieldsProps {
-  control: Control<CatchDraft>;
-  wildDailyLimit: number | undefined;
-}
-
-export function EnhancedFields({ control, wildDailyLimit }: EnhancedFieldsProps): ReactElement {
+export function EnhancedFields({ catchForm }: { catchForm: CatchForm }): ReactElement {
   const { t } = useTranslation();
+  const today = useToday();
+  const { form, wildDailyLimit, sharedAt } = catchForm;
+  const { control } = form;
   const { field: hatcheryMark } = useController({ control, name: 'hatcheryMark' });
   const { field: gear } = useController({ control, name: 'gear' });
   const { field: scaleSample } = useController({ control, name: 'scaleSample' });
+  const detail = sharedAt
+    ? t('catchEditor.enhanced.shared', { instant: formatInstant(sharedAt, today) })
+    : t('catchEditor.enhanced.detail');
 
   return (
-    <Section title={t('catchEditor.enhanced.title')} detail={t('catchEditor.enhanced.detail')}>
+    <Section title={t('catchEditor.enhanced.title')} detail={detail}>
       <RowGroup inset={0}>
         <Column gap="sm" style={styles.adiposeField}>
           <Text color="textSecondary">{t('logbook.fields.adiposeClipped')}</Text>

@@ -8,16 +8,16 @@ import {
 } from '@saltchuck/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { PositionButton } from '@/components/logbook/PositionButton';
 import { AreaMap } from '@/components/map/AreaMap';
+import { MapAttribution } from '@/components/map/MapAttribution';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackHeader } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
-import { IconLabel } from '@/components/ui/IconLabel';
+import { Overlay } from '@/components/ui/Overlay';
 import { ScreenFrame } from '@/components/ui/Screen';
 import { useOptionalContent } from '@/hooks/useContent';
 import { formatPin, formatPinHint } from '@/locales/formatLogbook';
@@ -37,7 +37,6 @@ export function PinPicker({ initialPin, trip, onConfirm, onCancel }: PinPickerPr
   const area = content && findArea(content, areaId);
   const { lat, lon } = pin;
   const position = lat === undefined || lon === undefined ? undefined : { lat, lon };
-  const hint = formatPinHint(pin, trip);
   const title = t('catchEditor.pin.title');
 
   function movePin(target: Position): void {
@@ -54,13 +53,7 @@ export function PinPicker({ initialPin, trip, onConfirm, onCancel }: PinPickerPr
   );
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onCancel}
-    >
+    <Overlay label={title} onClose={onCancel}>
       <GestureHandlerRootView>
         <ScreenFrame
           header={
@@ -74,22 +67,22 @@ export function PinPicker({ initialPin, trip, onConfirm, onCancel }: PinPickerPr
           }
           footer={
             <>
-              {area && (
-                <IconLabel icon="information-outline" label={hint ?? t('catchEditor.pin.hint')} />
-              )}
               <PositionButton isPrecisionRequired onLocate={movePin} />
               <Button label={t('common.done')} onPress={() => onConfirm(pin)} />
             </>
           }
         >
           {area ? (
-            <AreaMap
-              area={area}
-              subareaId={subareaId}
-              date={trip.date}
-              pin={position}
-              onSelectPosition={movePin}
-            />
+            <>
+              <AreaMap
+                area={area}
+                subareaId={subareaId}
+                date={trip.date}
+                pin={position}
+                onSelectPosition={movePin}
+              />
+              <MapAttribution hint={formatPinHint(pin, trip) ?? t('catchEditor.pin.hint')} />
+            </>
           ) : (
             <EmptyState
               picture="map-marker-question-outline"
@@ -100,6 +93,6 @@ export function PinPicker({ initialPin, trip, onConfirm, onCancel }: PinPickerPr
           )}
         </ScreenFrame>
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }

@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NoTrips } from '@/components/logbook/NoTrips';
 import { Card } from '@/components/ui/Card';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { StackHeader } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconLabel } from '@/components/ui/IconLabel';
@@ -12,7 +12,6 @@ import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { StatStrip } from '@/components/ui/StatStrip';
 import { tones } from '@/constants/theme';
 import { useGuideLog } from '@/hooks/useGuideLog';
@@ -23,7 +22,6 @@ import { PendingTripCard } from './PendingTripCard';
 import { SubmittedTrips } from './SubmittedTrips';
 
 const COUNTED_STATUSES = ['failed', 'due', 'submitted'] as const;
-const SKELETON_HEIGHTS = [72, 164, 164];
 
 function startGuidedTrip(): void {
   router.push('/trip/new?guided=true');
@@ -72,30 +70,12 @@ function PendingTrips({ trips }: { trips: GuideLog['pendingTrips'] }): ReactElem
   );
 }
 
-function NoGuidedTrips(): ReactElement {
-  const { t } = useTranslation();
-  const isLoading = useUserStore(
-    'logbook',
-    ({ trips, syncStatus }) => trips.length === 0 && syncStatus === 'syncing',
-  );
-  if (isLoading) return <Skeleton heights={SKELETON_HEIGHTS} />;
-
-  return (
-    <EmptyState
-      picture="ship-wheel"
-      title={t('guide.empty.title')}
-      text={t('guide.empty.text', { dayCount: GUIDE_LOG_DUE_DAY_COUNT })}
-      action={{ icon: 'plus', label: t('guide.startTrip'), onPress: startGuidedTrip }}
-    />
-  );
-}
-
 export function GuideLogScreen(): ReactElement {
   const { t } = useTranslation();
   const refreshLogbook = useUserStore('logbook', (state) => state.refresh);
   const { pendingTrips, submittedTrips, countByStatus } = useGuideLog();
   const hasTrips = pendingTrips.length + submittedTrips.length > 0;
-  const startButton = hasTrips && (
+  const startButton = (
     <IconButton icon="plus" label={t('guide.startTrip')} onPress={startGuidedTrip} />
   );
 
@@ -111,7 +91,12 @@ export function GuideLogScreen(): ReactElement {
           {submittedTrips.length > 0 && <SubmittedTrips trips={submittedTrips} />}
         </>
       ) : (
-        <NoGuidedTrips />
+        <NoTrips
+          picture="ship-wheel"
+          title={t('guide.empty.title')}
+          text={t('guide.empty.text', { dayCount: GUIDE_LOG_DUE_DAY_COUNT })}
+          action={{ icon: 'plus', label: t('guide.startTrip'), onPress: startGuidedTrip }}
+        />
       )}
     </Screen>
   );

@@ -36,7 +36,7 @@ function SubmitControls(props: { trip: Trip; submission: GuideSubmission }): Rea
       {blocker === 'clientLicencesMissing' ? (
         <GuideSubmitButton isDisabled {...props} />
       ) : (
-        <ResolveBlockerButton tripId={props.trip.id} blocker={blocker} />
+        <ResolveBlockerButton trip={props.trip} blocker={blocker} />
       )}
     </>
   );

@@ -55,8 +55,8 @@ export function GuideTripSummary({
       <StatStrip
         stats={[
           { value: String(trip.anglers), label: t('guide.trip.clients', { count: trip.anglers }) },
-          { value: String(kept), label: t('guide.trip.kept') },
-          { value: String(released), label: t('guide.trip.released') },
+          { value: String(kept), label: t('logbook.dispositions.kept') },
+          { value: String(released), label: t('logbook.dispositions.released') },
         ]}
       />
     </Card>

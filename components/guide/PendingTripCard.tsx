@@ -60,7 +60,7 @@ export function PendingTripCard({ trip }: { trip: Trip }): ReactElement {
             iconColor="warning"
             label={t(`guide.blockers.${blocker}.text`)}
           />
-          <ResolveBlockerButton isCompact tripId={trip.id} blocker={blocker} />
+          <ResolveBlockerButton isCompact trip={trip} blocker={blocker} />
         </>
       ) : (
         <>

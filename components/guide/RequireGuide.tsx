@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { RequireAccount } from '@/components/account/RequireAccount';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { useUserStore } from '@/hooks/useStores';
+import { useIsGuide } from '@/hooks/useIsGuide';
 
 interface RequireGuideProps {
   header: ReactNode;
@@ -27,7 +27,7 @@ export function RequireGuideAccount(props: RequireGuideProps): ReactElement {
 
 function RequireGuideRole({ header, children }: RequireGuideProps): ReactNode {
   const { t } = useTranslation();
-  const isGuide = useUserStore('account', (state) => state.user.role === 'guide');
+  const isGuide = useIsGuide();
   if (isGuide) return children;
 
   return (

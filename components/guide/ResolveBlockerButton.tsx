@@ -1,35 +1,33 @@
-import type { SubmitBlocker } from '@saltchuck/domain';
+import type { SubmitBlocker, Trip } from '@saltchuck/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EndTripButton } from '@/components/logbook/EndTripButton';
 import { Button } from '@/components/ui/Button';
 
-const PATHNAME_BY_BLOCKER: Record<SubmitBlocker, string> = {
-  clientLicencesMissing: '/guide-log/[tripId]',
-  tripUnderWay: '/trip/[tripId]',
-  tripHasConflict: '/trip/[tripId]/conflicts',
-};
-
 interface ResolveBlockerButtonProps {
-  tripId: string;
+  trip: Trip;
   blocker: SubmitBlocker;
   isCompact?: boolean;
 }
 
 export function ResolveBlockerButton({
-  tripId,
+  trip,
   blocker,
   isCompact,
 }: ResolveBlockerButtonProps): ReactElement {
   const { t } = useTranslation();
+  const buttonProps = { variant: 'outlined', color: 'primary', isCompact } as const;
+  if (blocker === 'tripUnderWay') return <EndTripButton trip={trip} {...buttonProps} />;
+
+  const href =
+    blocker === 'tripHasConflict' ? `/trip/${trip.id}/conflicts` : `/guide-log/${trip.id}`;
   return (
     <Button
-      variant="outlined"
-      color="primary"
-      isCompact={isCompact}
       label={t(`guide.blockers.${blocker}.action`)}
-      onPress={() => router.push({ pathname: PATHNAME_BY_BLOCKER[blocker], params: { tripId } })}
+      onPress={() => router.push(href)}
+      {...buttonProps}
     />
   );
 }

@@ -11,6 +11,7 @@ import { spacing } from '@/constants/theme';
 import { useToday } from '@/hooks/useClock';
 import { useOptionalContent } from '@/hooks/useContent';
 import { formatDate, formatRelativeDate } from '@/locales/formatDates';
+import { preventLineBreaks } from '@/locales/formatLogbook';
 import { formatLocationName } from '@/locales/formatNames';
 
 import { GuideStatusPill } from './GuideStatusPill';
@@ -23,7 +24,7 @@ function SubmittedTripRow({ trip }: { trip: Trip }): ReactElement {
   const location = formatLocationName(useOptionalContent(), trip);
   const date =
     trip.submittedAt &&
-    formatRelativeDate(getFisheryDate(new Date(trip.submittedAt)), today).replaceAll(' ', '\u00a0');
+    preventLineBreaks(formatRelativeDate(getFisheryDate(new Date(trip.submittedAt)), today));
   return (
     <ListRow
       title={formatDate(trip.date, 'weekdayMonthDay')}

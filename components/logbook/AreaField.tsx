@@ -49,6 +49,7 @@ export function AreaField({
     fix?.locations.map((location) => [getLocationId(location), location]),
   );
   const isAtPosition = candidateById.has(getLocationId(value));
+  const isInCandidateArea = fix?.locations.some(({ areaId }) => areaId === value.areaId);
 
   return (
     <Section
@@ -63,7 +64,7 @@ export function AreaField({
           text={t(`logbook.location.reasons.${content ? reason : 'noContent'}`)}
         />
       )}
-      {candidateById.size > 1 && (
+      {candidateById.size > 1 && (value.areaId === '' || isInCandidateArea) && (
         <ChipGroup
           label={t('logbook.location.candidates')}
           choices={[...candidateById].map(([id, location]) => ({

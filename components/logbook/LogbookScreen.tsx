@@ -4,7 +4,6 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
 import { Screen, ScreenFrame } from '@/components/ui/Screen';
 import { useRefreshControl } from '@/components/ui/useRefreshControl';
@@ -15,6 +14,7 @@ import { useUserStore } from '@/hooks/useStores';
 import { LogbookHeader } from './LogbookHeader';
 import { LogbookNotices } from './LogbookNotices';
 import { LogbookRow } from './LogbookRow';
+import { NoTrips } from './NoTrips';
 import { SeasonSummaryCard } from './SeasonSummaryCard';
 
 /** Limits the rows that FlashList lays out again after each save. */
@@ -53,7 +53,7 @@ export function LogbookScreen(): ReactElement {
     return (
       <Screen header={<LogbookHeader />} onRefresh={refresh}>
         <LogbookNotices />
-        <EmptyState
+        <NoTrips
           picture="sail-boat"
           title={t('logbook.empty.title')}
           text={t('logbook.empty.text')}

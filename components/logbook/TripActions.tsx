@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
+import { spacing } from '@/constants/theme';
 
 export function TripActions({
   trip,
@@ -43,10 +44,21 @@ export function TripActions({
         onPress={() => openRoute(`/trip/${trip.id}`)}
         style={styles.button}
       />
+      {trip.guided && (
+        <Button
+          isCompact
+          variant="plain"
+          color="textSecondary"
+          icon="ship-wheel"
+          label={t('guide.title')}
+          onPress={() => openRoute(`/guide-log/${trip.id}`)}
+          style={styles.button}
+        />
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.sm },
 });

@@ -8,11 +8,11 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { Stepper } from '@/components/ui/Stepper';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useUserStore } from '@/hooks/useStores';
+import { useIsGuide } from '@/hooks/useIsGuide';
 
 export function TripAnglerFields({ control }: { control: Control<TripFormValues> }): ReactElement {
   const { t } = useTranslation();
-  const isGuide = useUserStore('account', (state) => state.user.role === 'guide');
+  const isGuide = useIsGuide();
   const { field: anglers, fieldState } = useController({ control, name: 'anglers' });
   const { field: guided } = useController({ control, name: 'guided' });
 

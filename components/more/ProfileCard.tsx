@@ -9,6 +9,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { radii, sizes, spacing, tones } from '@/constants/theme';
 import { useHolderName } from '@/hooks/useHolderName';
+import { useIsGuide } from '@/hooks/useIsGuide';
 import { useUserStore } from '@/hooks/useStores';
 
 function getInitials(name: string): string {
@@ -35,7 +36,8 @@ function Avatar({ name }: { name: string | undefined }): ReactElement {
 
 export function ProfileCard(): ReactElement {
   const { t } = useTranslation();
-  const { email, role } = useUserStore('account', (state) => state.user);
+  const email = useUserStore('account', (state) => state.user.email);
+  const isGuide = useIsGuide();
   const holderName = useHolderName();
   return (
     <Card accessible hero="teal" style={styles.card}>
@@ -43,9 +45,7 @@ export function ProfileCard(): ReactElement {
       <Column fill gap="xxs">
         <Row wrap gap="xs" justify="space-between">
           <Text variant="headline">{holderName ?? t('more.yourAccount')}</Text>
-          {role === 'guide' && (
-            <Pill tone="primary" icon="check-decagram" label={t('more.guide')} />
-          )}
+          {isGuide && <Pill tone="primary" icon="check-decagram" label={t('more.guide')} />}
         </Row>
         <Text variant="footnote" numberOfLines={1} ellipsizeMode="middle">
           {email}

@@ -1,4 +1,4 @@
-import type { ReportTotals } from '@saltchuck/domain';
+import { DISPOSITIONS, type ReportTotals } from '@saltchuck/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,7 +10,6 @@ import { formatCount, formatKeptAndReleased } from '@/locales/formatReport';
 import { SERIES_COLORS } from './seriesColors';
 
 const BAR_HEIGHT = 6;
-const DISPOSITIONS = ['kept', 'released'] as const;
 
 interface StackedBarProps {
   totals: ReportTotals;

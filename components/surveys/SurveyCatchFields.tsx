@@ -1,4 +1,9 @@
-import { MAX_SURVEY_FISH_COUNT, OTHER_SPECIES_ID, type SurveyTripForm } from '@saltchuck/domain';
+import {
+  DISPOSITIONS,
+  MAX_SURVEY_FISH_COUNT,
+  OTHER_SPECIES_ID,
+  type SurveyTripForm,
+} from '@saltchuck/domain';
 import { difference } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { Controller, useFieldArray } from 'react-hook-form';
@@ -14,9 +19,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Stepper } from '@/components/ui/Stepper';
 import { useOptionalContent } from '@/hooks/useContent';
-import { formatSpeciesName } from '@/locales/formatNames';
-
-const DISPOSITIONS = ['kept', 'released'] as const;
+import { formatMidSentence, formatSpeciesName } from '@/locales/formatNames';
 
 interface SpeciesCountsProps {
   index: number;
@@ -39,7 +42,7 @@ function SpeciesCounts({ index, speciesId, onRemove }: SpeciesCountsProps): Reac
         <IconButton
           icon="close"
           color="textSecondary"
-          label={t('surveys.trip.removeSpecies', { species })}
+          label={t('surveys.trip.removeSpecies', { species: formatMidSentence(species) })}
           onPress={onRemove}
         />
       </Row>
@@ -50,7 +53,7 @@ function SpeciesCounts({ index, speciesId, onRemove }: SpeciesCountsProps): Reac
           render={({ field, fieldState }) => (
             <Stepper
               icon={DISPOSITION_STYLES[disposition].icon}
-              label={t(`surveys.totals.${disposition}`)}
+              label={t(`logbook.dispositions.${disposition}`)}
               min={0}
               max={MAX_SURVEY_FISH_COUNT}
               value={field.value}

@@ -14,18 +14,25 @@ import { Text } from '@/components/ui/Text';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDeviceStore, useUserStore } from '@/hooks/useStores';
 import { useSurveyAnswers } from '@/hooks/useSurveys';
+import { formatSurveyPeriod } from '@/locales/formatSurveys';
 import { matchFailureReason } from '@/services/backend/backendError';
 
 const EXPLAINED_REASONS = ['unauthenticated', 'surveyNotOpen', 'invalidRequest'] as const;
 
-function SubmitFailure({ error }: { error: unknown }): ReactElement {
+function SubmitFailure({
+  survey,
+  error,
+}: {
+  survey: SurveyAssignment;
+  error: unknown;
+}): ReactElement {
   const { t } = useTranslation();
   const reason = matchFailureReason(error, EXPLAINED_REASONS);
   return (
     <Notice
       tone="danger"
       title={t('surveys.form.failures.title')}
-      text={t(`surveys.form.failures.${reason}`)}
+      text={t(`surveys.form.failures.${reason}`, { period: formatSurveyPeriod(survey) })}
     />
   );
 }
@@ -46,7 +53,9 @@ export function SurveySubmitButton({ survey }: { survey: SurveyAssignment }): Re
 
   return (
     <>
-      {submitAction.status === 'failed' && <SubmitFailure error={submitAction.error} />}
+      {submitAction.status === 'failed' && (
+        <SubmitFailure survey={survey} error={submitAction.error} />
+      )}
       {answersError && (
         <Text variant="footnote" align="center">
           {t(`surveys.form.errors.${answersError}`)}

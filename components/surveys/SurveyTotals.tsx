@@ -20,8 +20,8 @@ export function SurveyTotals({ survey }: { survey: SurveyAssignment }): ReactEle
             value: String(trips.length),
             label: t('surveys.totals.trips', { count: trips.length }),
           },
-          { value: String(kept), label: t('surveys.totals.kept') },
-          { value: String(released), label: t('surveys.totals.released') },
+          { value: String(kept), label: t('logbook.dispositions.kept') },
+          { value: String(released), label: t('logbook.dispositions.released') },
         ]}
       />
     </>

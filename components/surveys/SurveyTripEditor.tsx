@@ -3,7 +3,7 @@ import {
   removeSurveyTrip,
   setSurveyTrip,
   surveyTripFormSchema,
-  toSurveyTripForm,
+  convertSurveyTripToForm,
   type SurveyAnswers,
   type SurveyAssignment,
 } from '@saltchuck/domain';
@@ -72,7 +72,7 @@ export function SurveyTripEditor({ survey, tripId }: SurveyTripEditorProps): Rea
   const [isFinished, setIsFinished] = useState(false);
   const form = useForm({
     resolver: zodResolver(surveyTripFormSchema),
-    defaultValues: toSurveyTripForm(
+    defaultValues: convertSurveyTripToForm(
       savedTrip ?? { id: randomUUID(), date: survey.periodStart, areaId: '', catches: [] },
     ),
   });

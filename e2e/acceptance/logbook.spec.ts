@@ -71,7 +71,7 @@ test('acceptance 6: a kept coho in a closed area shows a red closure notice', as
   await pressButton(page, 'Log catch');
   await selectChoice(page, 'Area', '21');
   await pressRadio(page, 'Coho');
-  const noticeTitle = getVisibleText(page, 'Closed to Coho at this spot');
+  const noticeTitle = getVisibleText(page, 'Closed to coho at this spot');
   await expect(noticeTitle).toHaveCSS('color', 'rgb(255, 128, 128)');
 
   await saveEditor(page, 'Save catch');

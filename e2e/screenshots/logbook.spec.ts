@@ -1,6 +1,8 @@
 import { expect, type Page } from '@playwright/test';
+import { DAY_MS } from '@saltchuck/domain';
 import sharp from 'sharp';
 
+import { DENIED_PHOTO_SOURCES_KEY } from '@/dev/preview/previewPhotoPermission';
 import {
   adminFirestore,
   seedAnglerAccount,
@@ -21,6 +23,7 @@ import {
   scrollToText,
   setPosition,
   signIn,
+  stallBackend,
   test,
 } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
@@ -125,7 +128,7 @@ test('first trip, notices and the enhanced section', async ({ page }) => {
   await pressButton(page, 'Save catch');
   await scrollToText(page, /^Count$/);
   await captureScreen(page, 'catch-invalid');
-  await pressButton(page, 'Closed to Coho');
+  await pressButton(page, 'Closed to coho');
   await captureScreen(page, 'catch-notices-sheet');
   await pressButton(page, 'Done');
 
@@ -140,7 +143,7 @@ test('first trip, notices and the enhanced section', async ({ page }) => {
 });
 
 test('conflicts and guided trips', async ({ page }) => {
-  const { user, trips } = await seedGuideAccount();
+  const { user } = await seedGuideAccount();
   const { trip, catches } = await seedTripUnderWay(user.id, { guided: true, anglers: 3 }, [
     { lengthCm: 74 },
   ]);
@@ -175,10 +178,53 @@ test('conflicts and guided trips', async ({ page }) => {
   await moveAppToForeground(page);
   await expect(getVisibleText(page, '1 catch needs a trip')).toBeVisible();
   await captureScreen(page, 'conflict-orphans');
+});
 
-  await page.goto(`/trip/${trips.find(({ guideStatus }) => guideStatus === 'submitted')?.id}`);
+test('submitted and unreadable records', async ({ page }) => {
+  const { user, trips, catches } = await seedGuideAccount();
+  const submittedCatch = catches.find(({ tripId }) =>
+    trips.some(({ id, guideStatus }) => id === tripId && guideStatus === 'submitted'),
+  );
+  await signIn(page, user.email);
+  await expect(getVisibleText(page, '1 guide log is overdue')).toBeVisible();
+  await openTab(page, 'Catch Log');
+  await expect(getVisibleText(page, /\d\skept/)).toBeVisible();
+
+  await page.goto(`/trip/${submittedCatch?.tripId}`);
   await expect(getVisibleText(page, 'Submitted in your guide log')).toBeVisible();
   await captureScreen(page, 'trip-submitted');
+  await page.goto(`/catch/${submittedCatch?.id}`);
+  await expect(getVisibleText(page, 'Submitted in your guide log')).toBeVisible();
+  await captureScreen(page, 'catch-submitted');
+
+  await disconnectBackend(page);
+  await page.evaluate(
+    (key) => localStorage.setItem(key, '{'),
+    `users/${user.id}/trips/${trips[0].id}`,
+  );
+  await page.goto('/catch-log');
+  await expect(getVisibleText(page, '1 trip couldn’t be read')).toBeVisible();
+  await captureScreen(page, 'catch-log-unreadable');
+});
+
+test('loading, stale content and photo denial', async ({ page }) => {
+  await signIn(page, (await seedNewAccount()).user.email);
+  await stallBackend(page);
+  await moveAppToForeground(page);
+  await openTab(page, 'Catch Log');
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(page, 'catch-log-loading');
+
+  await page.clock.setSystemTime(Date.now() + 8 * DAY_MS);
+  await page.evaluate(
+    (key) => sessionStorage.setItem(key, '["camera","gallery"]'),
+    DENIED_PHOTO_SOURCES_KEY,
+  );
+  await page.goto('/catch/new');
+  await expect(getVisibleText(page, 'Regulations may be out of date')).toBeVisible();
+  await captureScreen(page, 'catch-stale-content');
+  await scrollToText(page, /^Location$/);
+  await captureScreen(page, 'catch-photo-denied');
 });
 
 test('location denial and a failed write', async ({ page }) => {

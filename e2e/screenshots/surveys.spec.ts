@@ -13,6 +13,7 @@ import {
   pressButton,
   reconnectBackend,
   signIn,
+  stallBackend,
   test,
 } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
@@ -107,4 +108,8 @@ test('first survey and its reminders', async ({ page }) => {
   await page.goto('/surveys');
   await expect(getVisibleText(page, 'Can’t check your surveys')).toBeVisible();
   await captureScreen(page, 'surveys-unavailable');
+
+  await stallBackend(page);
+  await pressButton(page, 'Try again');
+  await captureScreen(page, 'surveys-loading');
 });

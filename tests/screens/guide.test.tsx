@@ -97,6 +97,24 @@ describe('guide log', () => {
 });
 
 describe('guided trip', () => {
+  it('opens from the catch log', async () => {
+    await seedLogbook([buildGuidedTrip({ date: '2026-08-15' })]);
+    const { getPathname } = await renderApp('/catch-log', { user: GUIDE });
+
+    await pressControl('Guide log');
+
+    expect(getPathname()).toBe(TRIP_URL);
+  });
+
+  it('can be submitted after "End trip"', async () => {
+    await seedLogbook([buildGuidedTrip({ date: '2026-08-15' })]);
+    await renderApp(TRIP_URL, { user: GUIDE });
+
+    await pressControl('End trip');
+
+    expect(screen.getByRole('button', { name: 'Submit' })).toBeEnabled();
+  });
+
   it('saves a pasted list without its duplicates, and a removal', async () => {
     await seedLogbook([buildGuidedTrip()]);
     await renderApp(TRIP_URL, { user: GUIDE });

@@ -13,6 +13,7 @@ import {
   buildUuid,
 } from '@saltchuck/domain/testing';
 import { act, screen } from '@testing-library/react-native';
+import { Paths } from 'expo-file-system';
 import { DeviceEventEmitter, Linking } from 'react-native';
 
 import { colors } from '@/constants/theme';
@@ -28,7 +29,13 @@ import {
 } from '../support/mockPhotoPicker';
 import { pickChoice } from '../support/pickChoice';
 import { pickDateTime } from '../support/pickDateTime';
-import { enterText, moveAppToForeground, pressControl, renderApp } from '../support/renderApp';
+import {
+  advanceTime,
+  enterText,
+  moveAppToForeground,
+  pressControl,
+  renderApp,
+} from '../support/renderApp';
 import { seedLogbook } from '../support/seedLogbook';
 
 const TRIP_URL = `/trip/${buildTrip().id}`;
@@ -102,6 +109,16 @@ describe('logging a catch from Home', () => {
     await pressControl('Save catch');
 
     expect(readServerLogbook().trips).toMatchObject([{ areaId: '18', subareaId: '18-1' }]);
+  });
+
+  it('hides the nearby subareas once another area is chosen', async () => {
+    const fix = { lat: 49.3, lon: -123.75, accuracyM: 3000 };
+    await launchApp('/catch/new', { position: { status: 'located', fix } });
+    expect(screen.getByRole('radio', { name: 'Subarea 17-1' })).toBeOnTheScreen();
+
+    await pickChoice('Area', '18');
+
+    expect(screen.queryByRole('radio', { name: 'Subarea 17-1' })).toBeNull();
   });
 
   it('asks for the area when location permission is denied', async () => {
@@ -210,6 +227,21 @@ describe('catch form', () => {
     ]);
   });
 
+  it('shows when a catch was shared with researchers', async () => {
+    const sharedAt = '2026-08-15T16:00:00.000Z';
+    const enhanced = {
+      adiposeClipped: 'yes',
+      gear: 'troll',
+      scaleSample: false,
+      sharedAt,
+    } as const;
+    await seedLogbook([buildTrip()], [buildCatch({ enhanced })]);
+
+    await launchApp(CATCH_URL, { user: buildUser({ enhancedOptIn: true }) });
+
+    expect(screen.getByText('Shared today, 9:00 a.m.')).toBeOnTheScreen();
+  });
+
   it('shows the stale-content notice', async () => {
     await launchApp('/');
     await launchApp('/catch/new', { now: '2026-08-25T16:00:00.000Z', network: 'offline' });
@@ -231,19 +263,19 @@ describe('catch notices', () => {
   it('is red for a pin inside a polygon closure', async () => {
     await openEditor('coho', { rules: closureRules, position: buildPosition(49.2, -123.9) });
 
-    expect(screen.getByText('Closed to Coho at this spot')).toHaveStyle({ color: colors.danger });
+    expect(screen.getByText('Closed to coho at this spot')).toHaveStyle({ color: colors.danger });
   });
 
   it('is absent for a pin outside a polygon closure', async () => {
     await openEditor('coho', { rules: closureRules, position: buildPosition(49.4, -123.9) });
 
-    expect(screen.queryByText(/closed to Coho/i)).toBeNull();
+    expect(screen.queryByText(/closed to coho/i)).toBeNull();
   });
 
   it('is amber for a polygon closure without a pin', async () => {
     await openEditor('coho', { rules: closureRules });
 
-    expect(screen.getByText('Part of this area is closed to Coho')).toHaveStyle({
+    expect(screen.getByText('Part of this area is closed to coho')).toHaveStyle({
       color: colors.warning,
     });
   });
@@ -302,14 +334,14 @@ describe('catch notices', () => {
 
     await pressControl('Wild', 'radio');
 
-    expect(screen.getByText('This makes 1 wild Coho today. The limit is 0.')).toBeOnTheScreen();
+    expect(screen.getByText('This makes 1 wild coho today. The limit is 0.')).toBeOnTheScreen();
   });
 
   it.each([
     ['17-1', undefined],
     ['17-2', 'This one is 55 cm. The minimum is 62 cm.'],
     [undefined, 'This one is 55 cm. The minimum is 62 cm. Applies in Subarea 17-2.'],
-  ])('judges a 55 cm Chinook by subareaId %s', async (subareaId, expectedText) => {
+  ])('evaluates a 55 cm Chinook by subareaId %s', async (subareaId, expectedText) => {
     await openEditor('chinook', { rules: sizeRules, trip: { subareaId } });
 
     await enterText('Length', '55');
@@ -322,7 +354,7 @@ describe('catch notices', () => {
     const keyboardEvent = { endCoordinates: { screenY: 300, height: 268 } };
 
     await act(async () => DeviceEventEmitter.emit('keyboardDidShow', keyboardEvent));
-    expect(screen.getByRole('button', { name: /Closed to Coho/ })).toHaveTextContent(/\+2/);
+    expect(screen.getByRole('button', { name: /Closed to coho/ })).toHaveTextContent(/\+2/);
     await act(async () => DeviceEventEmitter.emit('keyboardDidHide', keyboardEvent));
 
     expect(screen.getByText('Stamp required for salmon')).toBeOnTheScreen();
@@ -340,6 +372,16 @@ describe('catch photo', () => {
     expect(resizeImageMock).toHaveBeenCalledWith({ height: 1280 });
     expect(saveImageMock.mock.lastCall).toMatchObject([{ format: 'jpeg', compress: 0.45 }]);
     expect(logbookServer.mediaStore.fileByKey.size).toBe(1);
+  });
+
+  it('leaves neither the original nor a downsized copy in the cache', async () => {
+    await openEditor('lingcod');
+
+    await pressControl('Add photo');
+    await pressControl('Take photo');
+
+    expect(screen.getByLabelText('Photo of the catch')).toBeOnTheScreen();
+    expect(Paths.cache.list()).toEqual([]);
   });
 
   it('disables only the denied source and links to settings', async () => {
@@ -519,7 +561,16 @@ describe('catch log', () => {
 
     await pressControl(/Area 17, Nanaimo/);
 
-    expect(screen.getByText('Closed to Coho at this spot')).toBeOnTheScreen();
+    expect(screen.getByText('Closed to coho at this spot')).toBeOnTheScreen();
+  });
+
+  it('replaces the skeleton with the empty state after 3 s of a stalled sync', async () => {
+    await launchApp('/catch-log', { network: 'stalled' });
+    expect(screen.queryByText('No trips yet')).toBeNull();
+
+    await advanceTime(3000);
+
+    expect(screen.getByText('No trips yet')).toBeOnTheScreen();
   });
 
   it('reports an unreadable trip and a failed sync, and lists the other trips', async () => {

@@ -1,6 +1,7 @@
 import { buildCatch, buildSurveyAssignment, buildTrip, buildUser } from '@saltchuck/domain/testing';
 import { act, cleanup, screen } from '@testing-library/react-native';
 
+import { BackendError } from '@/services/backend/backendError';
 import {
   deliverScheduledNotifications,
   expoNotificationsMock,
@@ -11,7 +12,7 @@ import { pickChoice } from '@/tests/support/pickChoice';
 import { advanceTime, enterText, pressControl, renderApp } from '@/tests/support/renderApp';
 import { seedLogbook } from '@/tests/support/seedLogbook';
 
-const ASSIGNMENT = buildSurveyAssignment({ id: 'july', openAt: '2026-08-01T07:00:20.000Z' });
+const ASSIGNMENT = buildSurveyAssignment({ id: 'july', openAt: '2026-08-01T16:00:20.000Z' });
 const REMINDER = {
   id: 'july:open',
   assignmentId: 'july',
@@ -48,7 +49,7 @@ describe('reminders', () => {
   it('opens a survey offline exactly at openAt, with a reminder that leads to its form', async () => {
     notificationCenter.permission.granted = true;
     const { server, getPathname } = await renderSurveyApp('/surveys', {
-      now: '2026-08-01T07:00:00.000Z',
+      now: '2026-08-01T16:00:00.000Z',
       reminders: [],
     });
     server.network = 'offline';
@@ -84,6 +85,7 @@ describe('reminders', () => {
     expect(notificationCenter.shownById.get('july:open').content).toMatchObject({
       title: 'Your July survey is open',
       body: 'Check your trips and send it by Aug 19, even if you didn’t fish.',
+      sound: true,
     });
   });
 
@@ -167,6 +169,16 @@ describe('survey form', () => {
     await renderSurveyApp('/surveys/july', { network: 'offline' });
 
     expect(screen.getByText('5 kept, 0 released')).toBeOnTheScreen();
+  });
+
+  it('names the period when the server refuses the date of a trip', async () => {
+    await seedJulyTrip();
+    const { submitSurvey } = await renderSurveyApp('/surveys/july');
+    submitSurvey.mockRejectedValue(new BackendError('test', { reason: 'invalidRequest' }));
+
+    await sendSurvey();
+
+    expect(screen.getByText(/is within Jul 1 – Jul 31\./)).toBeOnTheScreen();
   });
 
   it('shows no form after closeAt', async () => {

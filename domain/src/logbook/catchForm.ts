@@ -31,7 +31,7 @@ export interface ResolvedCatchDraft {
   /** Its `areaId` is empty until an area is detected or chosen. */
   trip: TripFields;
   catchFields: CatchFields;
-  /** Where the catch is judged. Absent while the trip has no valid area. */
+  /** The location whose rules apply. Absent while the trip has no valid area. */
   location?: FishingLocation;
   pin: CatchPin;
   /** The device's position, when it is in another area than the trip. */

@@ -13,6 +13,7 @@ export const MAX_DEPTH_M = 1000;
 export const MAX_NOTES_LENGTH = 1000;
 export const MAX_HATCHERY_MARK_LENGTH = 100;
 
+export const DISPOSITIONS = ['kept', 'released'] as const;
 export const GEAR_TYPES = ['troll', 'mooch', 'jig', 'fly', 'other'] as const;
 
 /** The id of an area, subarea or species. */
@@ -57,7 +58,7 @@ export const catchSchema = z.object({
   id: z.uuid(),
   tripId: z.uuid(),
   speciesId: contentIdSchema,
-  disposition: z.enum(['kept', 'released']),
+  disposition: z.enum(DISPOSITIONS),
   count: z.int().min(1).max(MAX_CATCH_COUNT),
   lengthCm: z.number().min(1).max(MAX_LENGTH_CM).optional(),
   weightKg: z.number().positive().max(MAX_WEIGHT_KG).optional(),
