@@ -1,5 +1,5 @@
 import { buildLicence } from '../testing/builders';
-import { getStampStatus } from './stamps';
+import { getStampStatus, hasStampOnDate } from './stamps';
 
 describe('getStampStatus', () => {
   it.each([
@@ -21,5 +21,19 @@ describe('getStampStatus', () => {
     const otherLicence = buildLicence({ id: 'licence-2', ...overrides });
 
     expect(getStampStatus(licence, [licence, otherLicence], '2026-08-15')).toBe(expected);
+  });
+});
+
+describe('hasStampOnDate', () => {
+  it.each([
+    ['Morgan Reid', true],
+    ['Jamie Reid', false],
+  ])('for a stamp on an expired one-day licence of %s returns %s', (holderName, expected) => {
+    const licences = [
+      buildLicence({ holderName, validFrom: '2026-07-01', validTo: '2026-07-01' }),
+      buildLicence({ id: 'licence-2', holderName: 'Morgan Reid', stampPurchased: false }),
+    ];
+
+    expect(hasStampOnDate(licences, '2026-08-15')).toBe(expected);
   });
 });

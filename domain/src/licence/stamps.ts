@@ -1,6 +1,7 @@
 import { getSeason, normalizeName, type IsoDate, type Season } from '../common';
 import type { Content } from '../content';
 import type { Licence } from './schemas';
+import { sortLicences } from './status';
 
 export type StampStatus = 'purchased' | 'expired' | 'notPurchased';
 
@@ -8,19 +9,31 @@ export function findStampImageUrl(content: Content, season: Season): string | un
   return content.stamps.find((stamp) => stamp.season === season)?.imageUrl;
 }
 
-/**
- * Returns the licence that carries the stamp for `licence`. A stamp lasts its whole season, so this
- * can be another of `licences` with the same holder and `stampSeason`.
- */
+/** A stamp covers its holder, and nobody else, on every licence of its season. */
+function hasStampFor(licence: Licence, holderName: string, season: Season): boolean {
+  return (
+    licence.stampPurchased &&
+    licence.stampSeason === season &&
+    normalizeName(licence.holderName) === normalizeName(holderName)
+  );
+}
+
+/** Returns the licence that carries the stamp for `licence`: itself, or another of `licences`. */
 export function findStampedLicence(
   licence: Licence,
   licences: readonly Licence[],
 ): Licence | undefined {
-  return [licence, ...licences].find(
-    ({ stampPurchased, stampSeason, holderName }) =>
-      stampPurchased &&
-      stampSeason === licence.stampSeason &&
-      normalizeName(holderName) === normalizeName(licence.holderName),
+  return [licence, ...licences].find((candidate) =>
+    hasStampFor(candidate, licence.holderName, licence.stampSeason),
+  );
+}
+
+/** Tests the holder of the licence that `sortLicences` ranks first on `date`, which Home shows. */
+export function hasStampOnDate(licences: readonly Licence[], date: IsoDate): boolean {
+  const [currentLicence] = sortLicences(licences, date);
+  if (!currentLicence) return false;
+  return licences.some((licence) =>
+    hasStampFor(licence, currentLicence.holderName, getSeason(date)),
   );
 }
 

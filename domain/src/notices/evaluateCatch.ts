@@ -1,9 +1,9 @@
 import { compact, partition } from 'es-toolkit/array';
 
 import { detectArea } from '../areas';
-import { getSeason, type Position } from '../common';
+import { getSeason, positionSchema, type Position } from '../common';
 import { findSpecies, type Content } from '../content';
-import type { Licence } from '../licence';
+import { hasStampOnDate, type Licence } from '../licence';
 import { getCatchLocation, type Catch, type FishingLocation, type Trip } from '../logbook';
 import { findAggregateLimits, listKeptCatches, type RegulationQuery } from '../regulations';
 import { getLimitPeriodRange } from '../regulations/aggregateLimits';
@@ -41,12 +41,9 @@ function checkStamp(
   const isSalmon = findSpecies(content, candidateCatch.speciesId)?.group === 'salmon';
   // Clients keep fish under their own stamps, not the guide's.
   if (!isSalmon || trip.guided) return undefined;
-  const season = getSeason(trip.date);
-  const hasStamp = licences.some(
-    ({ userId, stampPurchased, stampSeason }) =>
-      userId === trip.userId && stampPurchased && stampSeason === season,
-  );
-  return hasStamp ? undefined : { type: 'stampRequired', severity: 'warning', season };
+  const userLicences = licences.filter(({ userId }) => userId === trip.userId);
+  if (hasStampOnDate(userLicences, trip.date)) return undefined;
+  return { type: 'stampRequired', severity: 'warning', season: getSeason(trip.date) };
 }
 
 function checkKeptCatch(
@@ -83,12 +80,12 @@ function checkKeptCatch(
 /** Returns the notices for `candidateCatch` under the rules of its trip's date, danger first. */
 export function evaluateCatch(input: CatchEvaluationInput): CatchNotice[] {
   const { content, trips, candidateCatch } = input;
-  const { tripId, speciesId, disposition, lat, lon } = candidateCatch;
+  const { tripId, speciesId, disposition } = candidateCatch;
   const trip = trips.find(({ id }) => id === tripId);
   if (!trip) throw new Error(`trips has no trip with candidateCatch.tripId "${tripId}"`);
-  if (trip.deletedAt !== undefined || candidateCatch.deletedAt !== undefined) return [];
+  if (trip.deletedAt || candidateCatch.deletedAt) return [];
 
-  const pin = lat === undefined || lon === undefined ? undefined : { lat, lon };
+  const pin = positionSchema.safeParse(candidateCatch).data;
   const location = refineLocation(content, getCatchLocation(candidateCatch, trip), pin);
   const query = { ...location, speciesId, date: trip.date };
   const notices = compact([
