@@ -27,6 +27,14 @@ describe('loadRelease', () => {
     expect(images.get(mapImageUrl).toString()).toBe('RIFF0000WEBPmap');
   });
 
+  it('rejects a waterPath that is not path data', async () => {
+    const bounds = { west: -124, south: 49, east: -123.5, north: 49.5, waterPath: 'M0' };
+
+    await expect(
+      loadTestRelease({ 'maps/bounds.json': JSON.stringify({ 17: bounds }) }),
+    ).rejects.toThrow(/bounds\.json.*waterPath/);
+  });
+
   it('splits the location of an aggregate limit into areas and subareas', async () => {
     const { content } = await loadTestRelease({
       'aggregate-limits.csv':

@@ -7,20 +7,23 @@ import { boundaryFileSchema } from './geoJson';
 const areaListSchema = z.array(
   areaSchema.pick({ id: true, name: true, region: true, aliases: true }),
 );
+const mapFrameSchema = boundsSchema
+  .extend({ waterPath: areaSchema.shape.mapWaterPath })
+  .transform(({ waterPath, ...mapBounds }) => ({ mapBounds, mapWaterPath: waterPath }));
 
 export function loadAreas(files: ContentFiles, updatedAt: IsoInstant): Area[] {
   const entries = files.readJson('areas.json', areaListSchema);
   const boundaries = files.readJson('areas.geojson', boundaryFileSchema);
   const subareas = files.readJson('subareas.geojson', boundaryFileSchema);
-  const mapBoundsByAreaId = files.readJson('maps/bounds.json', z.record(z.string(), boundsSchema));
-  if (!entries || !boundaries || !subareas || !mapBoundsByAreaId) return [];
+  const mapFrameByAreaId = files.readJson('maps/bounds.json', z.record(z.string(), mapFrameSchema));
+  if (!entries || !boundaries || !subareas || !mapFrameByAreaId) return [];
 
   return entries.flatMap((entry, index) => {
     const reportError = (fileName: string, fault: string): void => {
       files.errors.push(`${files.resolvePath(fileName)}: Area "${entry.id}" is ${fault}.`);
     };
     const polygon = boundaries.find(({ id }) => id === entry.id)?.polygon;
-    const mapBounds = mapBoundsByAreaId[entry.id];
+    const mapFrame = mapFrameByAreaId[entry.id];
     const map = files.readImage(`maps/${entry.id}.webp`, `map-${entry.id}`);
     const thumbnail = files.readImage(
       `maps/${entry.id}-thumbnail.webp`,
@@ -30,8 +33,8 @@ export function loadAreas(files: ContentFiles, updatedAt: IsoInstant): Area[] {
     if (entries.findIndex(({ id }) => id === entry.id) < index)
       reportError('areas.json', 'repeated');
     if (!polygon) reportError('areas.geojson', 'missing');
-    if (!mapBounds) reportError('maps/bounds.json', 'missing');
-    if (!polygon || !mapBounds || !map || !thumbnail) return [];
+    if (!mapFrame) reportError('maps/bounds.json', 'missing');
+    if (!polygon || !mapFrame || !map || !thumbnail) return [];
 
     return {
       ...entry,
@@ -40,7 +43,7 @@ export function loadAreas(files: ContentFiles, updatedAt: IsoInstant): Area[] {
       mapImageUrl: map.url,
       mapThumbnailUrl: thumbnail.url,
       mapByteCount: map.byteCount,
-      mapBounds,
+      ...mapFrame,
       updatedAt,
     };
   });

@@ -7,7 +7,8 @@ import {
   type Closure,
   type PolygonGeometry,
 } from '@saltchuck/domain';
-import { useMemo, type ReactElement } from 'react';
+import { uniq } from 'es-toolkit/array';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import Svg from 'react-native-svg';
 
@@ -15,7 +16,8 @@ import type { Size } from '@/components/ui/zoomTransform';
 import { useContent } from '@/hooks/useContent';
 
 import { LayerShapes } from './LayerShapes';
-import { getClosureLayer, MAP_LAYERS } from './mapLayers';
+import { getClosureLayer, POLYGON_LAYERS, SUBAREA_LAYERS, type MapLayer } from './mapLayers';
+import { WaterClip } from './WaterClip';
 
 interface MapOverlayProps {
   area: Area;
@@ -46,22 +48,28 @@ export function MapOverlay({
   crop = { x: 0, y: 0, width, height },
 }: MapOverlayProps): ReactElement {
   const content = useContent();
-  const layers = useMemo(
-    () =>
-      MAP_LAYERS.map((layer) => {
-        const polygons =
-          layer === 'selectedSubarea'
-            ? area.subareas.filter(({ id }) => id === subareaId).map(({ polygon }) => polygon)
-            : closures
-                .filter((closure) => getClosureLayer(closure) === layer)
-                .flatMap((closure) => getClosurePolygons(content, closure));
-        const paths = polygons.map((polygon) =>
-          createPathData(polygon, area.mapBounds, { width, height }),
-        );
-        return paths.length > 0 && <LayerShapes key={layer} layer={layer} paths={paths} />;
-      }),
-    [content, area, subareaId, closures, width, height],
-  );
+  const layers = useMemo(() => {
+    function renderLayer(layer: MapLayer): ReactNode {
+      const polygons =
+        layer === 'selectedSubarea'
+          ? area.subareas.filter(({ id }) => id === subareaId).map(({ polygon }) => polygon)
+          : closures
+              .filter((closure) => getClosureLayer(closure) === layer)
+              .flatMap((closure) => getClosurePolygons(content, closure));
+      const paths = uniq(polygons).map((polygon) =>
+        createPathData(polygon, area.mapBounds, { width, height }),
+      );
+      return paths.length > 0 && <LayerShapes key={layer} layer={layer} paths={paths} />;
+    }
+    return (
+      <>
+        <WaterClip waterPath={area.mapWaterPath} mapWidth={width}>
+          {SUBAREA_LAYERS.map(renderLayer)}
+        </WaterClip>
+        {POLYGON_LAYERS.map(renderLayer)}
+      </>
+    );
+  }, [content, area, subareaId, closures, width, height]);
 
   return (
     <View aria-hidden style={styles.overlay}>

@@ -2,16 +2,15 @@ import type { Closure } from '@saltchuck/domain';
 
 import type { ColorName } from '@/constants/theme';
 
-/** In drawing order, so that polygon closures lie above those of whole subareas. */
-export const MAP_LAYERS = [
+/** In drawing order. These are clipped to the water, because subarea polygons extend far inland. */
+export const SUBAREA_LAYERS = [
   'selectedSubarea',
   'subareaContamination',
   'subareaClosure',
-  'contamination',
-  'conservation',
-  'closure',
 ] as const;
-export type MapLayer = (typeof MAP_LAYERS)[number];
+/** In drawing order, above `SUBAREA_LAYERS`. */
+export const POLYGON_LAYERS = ['contamination', 'conservation', 'closure'] as const;
+export type MapLayer = (typeof SUBAREA_LAYERS | typeof POLYGON_LAYERS)[number];
 
 interface LayerStyle {
   color: ColorName;
@@ -21,20 +20,20 @@ interface LayerStyle {
   pattern?: { size: number; path: string; strokeWidth: number; opacity: number };
 }
 
-/** Whole subareas have no outline, because their inland edges are not legal boundaries. */
+/** Every layer has a fill, because a small subarea can fit between the marks of a pattern. */
 export const LAYER_STYLES: Record<MapLayer, LayerStyle> = {
-  selectedSubarea: { color: 'primary', fillOpacity: 0.13, hasOutline: false },
+  selectedSubarea: { color: 'primary', fillOpacity: 0.16, hasOutline: false },
   subareaContamination: {
     color: 'warning',
-    fillOpacity: 0,
+    fillOpacity: 0.06,
     hasOutline: false,
-    pattern: { size: 8, path: 'M2 2h.01M6 6h.01', strokeWidth: 1, opacity: 0.5 },
+    pattern: { size: 6, path: 'M1.5 1.5h.01M4.5 4.5h.01', strokeWidth: 0.8, opacity: 0.45 },
   },
   subareaClosure: {
     color: 'danger',
-    fillOpacity: 0.05,
-    hasOutline: false,
-    pattern: { size: 8, path: 'M0 8L8 0', strokeWidth: 0.6, opacity: 0.5 },
+    fillOpacity: 0.3,
+    hasOutline: true,
+    pattern: { size: 6, path: 'M0 6L6 0', strokeWidth: 0.6, opacity: 0.6 },
   },
   contamination: { color: 'warning', fillOpacity: 0.55, hasOutline: true },
   conservation: {

@@ -11,6 +11,7 @@ import { createMapFrame, createThumbnailFrame, measureWaterBounds } from './fram
 import { areas, CONTENT_DIRECTORY, readJson, type Zone } from './mapData';
 import { renderMap, renderThumbnail } from './mapImages';
 import { getBounds, type Bounds } from './viewport';
+import { traceWaterPath } from './waterPath';
 
 const OUTPUT_DIRECTORY = path.join(CONTENT_DIRECTORY, 'maps');
 const BOUNDS_FILE_NAME = 'bounds.json';
@@ -26,7 +27,7 @@ function roundCoordinate(_key: string, value: unknown): unknown {
   return typeof value === 'number' ? Number(value.toFixed(COORDINATE_DECIMALS)) : value;
 }
 
-function saveBounds(areaId: string, bounds: Bounds): void {
+function saveBounds(areaId: string, bounds: Bounds & { waterPath: string }): void {
   const boundsPath = path.join(OUTPUT_DIRECTORY, BOUNDS_FILE_NAME);
   const savedBounds = existsSync(boundsPath)
     ? readJson<Record<string, Bounds>>(OUTPUT_DIRECTORY, BOUNDS_FILE_NAME)
@@ -41,10 +42,11 @@ async function renderArea(area: Zone): Promise<void> {
   const mapFrame = createMapFrame(area, waterBounds);
   const map = await renderMap(area, mapFrame);
   const thumbnail = renderThumbnail(area, createThumbnailFrame(area, waterBounds));
+  const waterPath = await traceWaterPath(area, mapFrame.viewport);
 
   const { size } = await map.toFile(path.join(OUTPUT_DIRECTORY, `${id}.webp`));
   await thumbnail.toFile(path.join(OUTPUT_DIRECTORY, `${id}-thumbnail.webp`));
-  saveBounds(id, getBounds(mapFrame.viewport));
+  saveBounds(id, { ...getBounds(mapFrame.viewport), waterPath });
   console.log(`Rendered area ${id} (${Math.round(size / 1000)} KB)`);
 }
 

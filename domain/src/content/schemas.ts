@@ -57,6 +57,9 @@ export type Place = z.infer<typeof placeSchema>;
 const subareaSchema = z.object({ id: idSchema, polygon: polygonGeometrySchema });
 export type Subarea = z.infer<typeof subareaSchema>;
 
+/** The width of every map in the coordinates of `mapWaterPath`. */
+export const WATER_PATH_WIDTH = 1350;
+
 export const areaSchema = z.object({
   id: idSchema,
   name: z.string(),
@@ -70,6 +73,11 @@ export const areaSchema = z.object({
   mapThumbnailUrl: imageUrlSchema,
   mapByteCount: z.int().nonnegative(),
   mapBounds: boundsSchema,
+  /** SVG path data around the area's water on its map. The polygons above extend far inland. */
+  mapWaterPath: z
+    .string()
+    .regex(/^(M\d+ \d+l[\d -]+z)+$/)
+    .optional(),
 });
 /** `updatedAt` comes from the manifest, so that an unchanged area keeps its section hash. */
 export type Area = z.infer<typeof areaSchema> & { updatedAt: IsoInstant };
