@@ -1,4 +1,4 @@
-import { detectArea, evaluateCatch, searchAreas } from '@saltchuck/domain';
+import { detectArea, evaluateCatch, getSpeciesSummary, searchAreas } from '@saltchuck/domain';
 import { buildCatch, buildLicence, buildTrip, buildUuid } from '@saltchuck/domain/testing';
 
 import { loadContent } from '../admin/loadContent';
@@ -28,6 +28,20 @@ describe('areas of the sample content', () => {
     ['Sooke', '20'],
   ])('for the search "%s" ranks Area %s first', (text, expectedAreaId) => {
     expect(searchAreas(content, text)[0].area.id).toBe(expectedAreaId);
+  });
+});
+
+describe('closures of the sample content', () => {
+  it('leaves Chinook open in all of 17-12, the subarea of the preview', () => {
+    const query = { speciesId: 'chinook', areaId: '17', subareaId: '17-12', date: '2026-12-26' };
+
+    expect(getSpeciesSummary(content, query).type).toBe('open');
+  });
+
+  it('locates Thormanby Islands in Area 16 only', () => {
+    const closures = content.closures.filter(({ name }) => name === 'Thormanby Islands');
+
+    expect(closures.map(({ areaId }) => areaId)).toEqual(['16']);
   });
 });
 

@@ -3,7 +3,7 @@ import type { PositionReader, PositionResult } from '@/services/device/position'
 /** A `PositionResult` as JSON under this `sessionStorage` key replaces the preview's position. */
 export const POSITION_OVERRIDE_KEY = 'preview.position';
 
-const NANAIMO_FIX = { lat: 49.22, lon: -123.9, accuracyM: 10 };
+const NANAIMO_FIX = { lat: 49.259, lon: -123.992, accuracyM: 10 };
 
 function readBrowserPosition(): Promise<PositionResult> {
   return new Promise((resolve) =>
