@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit/function';
 import { openBrowserAsync } from 'expo-web-browser';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -8,8 +9,10 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** Does nothing on a device without a browser. */
 export function openExternalUrl(url: string): void {
-  void openBrowserAsync(url, { toolbarColor: colors.surface, controlsColor: colors.primary });
+  const options = { toolbarColor: colors.surface, controlsColor: colors.primary };
+  openBrowserAsync(url, options).catch(noop);
 }
 
 interface ExternalLinkProps {

@@ -46,6 +46,7 @@ function AndroidDateTimePicker(props: DateTimePickerProps): ReactNode {
       startOnYearSelection: props.mode === 'birthDate',
       onValueChange: (_event, selection) => props.onConfirm(formatSelection(selection, props.mode)),
       onDismiss: props.onCancel,
+      onError: props.onCancel,
     }),
   );
   useEffect(() => openDialog(), []);

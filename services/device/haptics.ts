@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit/function';
 import * as Haptics from 'expo-haptics';
 
 const HAPTIC_EFFECTS = {
@@ -6,6 +7,7 @@ const HAPTIC_EFFECTS = {
   warning: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
 };
 
+/** Ignores a rejection, which a device without a vibrator can return. */
 export function playHaptic(effect: keyof typeof HAPTIC_EFFECTS): void {
-  void HAPTIC_EFFECTS[effect]();
+  HAPTIC_EFFECTS[effect]().catch(noop);
 }

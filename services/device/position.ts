@@ -10,10 +10,10 @@ export type PositionResult =
   | { status: 'located'; fix: PositionFix }
   | { status: 'notAsked' | 'denied' | 'disabled' | 'noFix' };
 
-/** Shows the system's permission prompt only when `canPrompt` is true. */
+/** Shows the system's permission prompt only when `canPrompt` is true. Never rejects. */
 export type PositionReader = (options: { canPrompt: boolean }) => Promise<PositionResult>;
 
-export const readDevicePosition: PositionReader = async ({ canPrompt }) => {
+async function readPosition(canPrompt: boolean): Promise<PositionResult> {
   const permission = canPrompt
     ? await Location.requestForegroundPermissionsAsync()
     : await Location.getForegroundPermissionsAsync();
@@ -22,15 +22,15 @@ export const readDevicePosition: PositionReader = async ({ canPrompt }) => {
   if (!(await Location.hasServicesEnabledAsync())) return { status: 'disabled' };
   if (!permission.granted) return { status: 'denied' };
 
-  try {
-    const options = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: canPrompt };
-    const { coords } = await withTimeout(
-      () => Location.getCurrentPositionAsync(options),
-      FIX_TIMEOUT_MS,
-    );
-    const accuracyM = coords.accuracy ?? UNKNOWN_ACCURACY_M;
-    return { status: 'located', fix: { lat: coords.latitude, lon: coords.longitude, accuracyM } };
-  } catch {
-    return { status: 'noFix' };
-  }
-};
+  // Android's dialog enables network location, and declining it rejects without trying GPS.
+  const options = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false };
+  const { coords } = await withTimeout(
+    () => Location.getCurrentPositionAsync(options),
+    FIX_TIMEOUT_MS,
+  );
+  const accuracyM = coords.accuracy ?? UNKNOWN_ACCURACY_M;
+  return { status: 'located', fix: { lat: coords.latitude, lon: coords.longitude, accuracyM } };
+}
+
+export const readDevicePosition: PositionReader = ({ canPrompt }) =>
+  readPosition(canPrompt).catch(() => ({ status: 'noFix' }));
