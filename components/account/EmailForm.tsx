@@ -3,6 +3,7 @@ import { callables } from '@saltchuck/domain';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
@@ -21,6 +22,8 @@ export function EmailForm({ onCodeSent }: { onCodeSent: (email: string) => void 
     defaultValues: { email: '' },
   });
   const sendAction = useAsyncAction(async ({ email }: { email: string }) => {
+    // The next screen's KeyboardAvoidingView ignores a keyboard that opened before it mounted.
+    Keyboard.dismiss();
     await requestSignInCode(email);
     onCodeSent(email);
   });

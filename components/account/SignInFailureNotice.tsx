@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
-import { getFailureReason } from '@/services/backend/backendError';
+import { matchFailureReason } from '@/services/backend/backendError';
 
 import { formatRetryAfter } from './formatRetryAfter';
 
@@ -15,8 +15,7 @@ const EXPLAINED_REASONS = [
 
 export function SignInFailureNotice({ error }: { error: unknown }): ReactElement {
   const { t } = useTranslation();
-  const reason =
-    EXPLAINED_REASONS.find((candidate) => candidate === getFailureReason(error)) ?? 'unreachable';
+  const reason = matchFailureReason(error, EXPLAINED_REASONS);
   return (
     <Notice
       tone="danger"

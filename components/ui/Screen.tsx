@@ -1,11 +1,12 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { use, type ReactElement, type ReactNode, type Ref } from 'react';
+import { use, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/constants/theme';
 
 import { useRefreshControl } from './useRefreshControl';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 interface ScreenFrameProps {
   /** A `StackHeader` or `TabHeader`. Without one, the content extends under the status bar. */
@@ -38,17 +39,20 @@ export function ScreenFrame({ header, footer, children }: ScreenFrameProps): Rea
 interface ScreenProps extends ScreenFrameProps {
   /** Enables pull to refresh. */
   onRefresh?: () => Promise<unknown>;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
 }
 
 /** A screen that scrolls a column of cards. */
 export function Screen({
   onRefresh,
-  scrollRef,
+  scrollRef: externalScrollRef,
   children,
   ...frameProps
 }: ScreenProps): ReactElement {
   const refreshControl = useRefreshControl(onRefresh);
+  const internalScrollRef = useRef<ScrollView>(null);
+  const scrollRef = externalScrollRef ?? internalScrollRef;
+  const viewportHandlers = useScrollToFocusedInput(scrollRef);
   return (
     <ScreenFrame {...frameProps}>
       <ScrollView
@@ -56,6 +60,7 @@ export function Screen({
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
+        {...viewportHandlers}
       >
         {children}
       </ScrollView>

@@ -27,7 +27,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           onPress={onClose}
           style={styles.dismissTarget}
         />
-        <View style={[styles.panel, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
+        <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.lg }]}>
           <Text role="heading" variant="heading" style={styles.title}>
             {title}
           </Text>
