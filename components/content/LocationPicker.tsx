@@ -44,10 +44,7 @@ export function LocationPicker({ value, error, onChange }: LocationPickerProps):
   const content = useOptionalContent();
   const areaId = value?.areaId ?? '';
   const rowProps = { icon: 'map-outline', label: t('logbook.location.area'), error } as const;
-
-  function selectArea(selectedAreaId: string): void {
-    if (selectedAreaId !== areaId) onChange({ areaId: selectedAreaId });
-  }
+  const selectArea = (selectedAreaId: string): void => onChange({ areaId: selectedAreaId });
 
   if (!content) {
     return (

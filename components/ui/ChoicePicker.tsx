@@ -81,7 +81,8 @@ function DialogPicker<Value extends string>({
         prompt={label}
         accessibilityLabel={label}
         selectedValue={value}
-        onValueChange={(selectedValue) => onChange(selectedValue)}
+        numberOfLines={2}
+        onValueChange={onChange}
         style={styles.transparentOverlay}
       >
         {renderItems(choices)}
@@ -90,8 +91,16 @@ function DialogPicker<Value extends string>({
   );
 }
 
+const PlatformPicker = Platform.OS === 'ios' ? WheelPicker : DialogPicker;
+
 /** The platform's own choice picker: a wheel in a sheet on iOS, a dialog on Android. */
-export const ChoicePicker = Platform.OS === 'ios' ? WheelPicker : DialogPicker;
+export function ChoicePicker<Value extends string>(props: ChoicePickerProps<Value>): ReactElement {
+  // Both native pickers also report a selection that equals `value`.
+  function emitChange(selectedValue: Value): void {
+    if (selectedValue !== props.value) props.onChange(selectedValue);
+  }
+  return <PlatformPicker {...props} onChange={emitChange} />;
+}
 
 const styles = StyleSheet.create({
   wheelItem: { color: colors.textPrimary, fontFamily: fonts.medium },
@@ -99,7 +108,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     width: '100%',
     height: '100%',
-    opacity: 0,
+    // TalkBack skips a view with an opacity of 0.
+    opacity: 0.001,
     color: colors.textPrimary,
     backgroundColor: colors.surface,
   },
