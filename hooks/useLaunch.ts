@@ -3,11 +3,13 @@ import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
+import { noop } from 'es-toolkit/function';
 import { loadAsync as loadFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import type { StoreApi } from 'zustand';
 
+import type { Services } from '@/services/services';
 import { loadAppStore, type AppState } from '@/store/appStore';
 
 import { useServices } from './useStores';
@@ -22,6 +24,21 @@ const FONT_SOURCES = {
   MaterialDesignIcons,
 };
 
+const appStoreByServices = new WeakMap<Services, StoreApi<AppState>>();
+
+/**
+ * The root remounts in the same process after an error and when Android recreates the activity. The
+ * previous stores are closed first, because their sync retries would overwrite newer data.
+ */
+async function replaceAppStore(services: Services): Promise<StoreApi<AppState>> {
+  const previousState = appStoreByServices.get(services)?.getState();
+  await previousState?.userGroup?.scope.close();
+  await previousState?.deviceGroup.scope.close();
+  const appStore = await loadAppStore(services);
+  appStoreByServices.set(services, appStore);
+  return appStore;
+}
+
 /**
  * Loads the fonts and the stored data behind the splash screen, without any network request.
  * Returns `undefined` until then, and throws a failure to the error boundary.
@@ -31,7 +48,8 @@ export function useLaunch(): StoreApi<AppState> | undefined {
   const [launch, setLaunch] = useState<{ appStore?: StoreApi<AppState>; error?: unknown }>({});
 
   useEffect(() => {
-    Promise.all([loadFonts(FONT_SOURCES), loadAppStore(services)])
+    // Text falls back to the system font when a font fails to load.
+    Promise.all([loadFonts(FONT_SOURCES).catch(noop), replaceAppStore(services)])
       .then(([, appStore]) => setLaunch({ appStore }))
       .catch((error: unknown) => setLaunch({ error }))
       .finally(() => SplashScreen.hide());

@@ -5,6 +5,7 @@ import { renderRouter } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
 import { ServicesContext } from '@/hooks/useStores';
+import type { Services } from '@/services/services';
 
 import { preparePhone, type PhoneOptions, type TestPhone } from './launchStores';
 
@@ -15,6 +16,18 @@ export async function advanceTime(durationMs = 0): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(0));
 }
 
+/** Mounts the root with existing `services`, as Android does when it recreates the activity. */
+export async function mountApp(url: string, services: Services): Promise<() => string> {
+  await cleanupAsync();
+  const { getPathname } = renderRouter('./app', {
+    initialUrl: url,
+    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+  });
+  await advanceTime();
+  await advanceTime();
+  return getPathname;
+}
+
 /** Launches the whole app at `url`. A second call in the same test restarts it. */
 export async function renderApp(
   url: string,
@@ -22,13 +35,7 @@ export async function renderApp(
 ): Promise<TestPhone & { getPathname: () => string }> {
   await cleanupAsync();
   const phone = await preparePhone(options);
-  const { getPathname } = renderRouter('./app', {
-    initialUrl: url,
-    wrapper: ({ children }) => <ServicesContext value={phone.services}>{children}</ServicesContext>,
-  });
-  await advanceTime();
-  await advanceTime();
-  return { ...phone, getPathname };
+  return { ...phone, getPathname: await mountApp(url, phone.services) };
 }
 
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
