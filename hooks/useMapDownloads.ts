@@ -9,7 +9,7 @@ import { useDeviceStore } from './useStores';
 
 const MAPS_PER_BATCH = 3;
 
-interface MapDownloads {
+export interface MapDownloads {
   status: 'idle' | 'pending' | 'failed' | 'complete';
   savedCount: number;
   totalCount: number;

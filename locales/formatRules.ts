@@ -6,24 +6,28 @@ import {
   type IsoDate,
   type RegulationTerms,
   type SpeciesStatus,
-  type SpeciesSummary,
 } from '@saltchuck/domain';
 import { compact } from 'es-toolkit/array';
 
 import { formatDate } from './formatDates';
-import { formatList, formatLocationNumber, formatSpeciesName } from './formatNames';
+import {
+  formatList,
+  formatLocationNumber,
+  formatMidSentence,
+  formatSpeciesName,
+} from './formatNames';
 import { i18n } from './i18n';
 
 const BIVALVE_NAMES = ['clams', 'oysters', 'mussels'] as const;
 
-/** Formats species for use inside a sentence: "Lingcod and rockfish", "all finfish". */
+/** Formats species for use inside a sentence: "lingcod and rockfish", "all finfish". */
 export function formatSpeciesList(
   content: Content,
   speciesIds: readonly string[],
   conjunction?: 'and' | 'or',
 ): string {
   const { setNames, remainingIds } = collapseSpecies(content, speciesIds);
-  const speciesNames = remainingIds.map((id) => formatSpeciesName(content, id));
+  const speciesNames = remainingIds.map((id) => formatMidSentence(formatSpeciesName(content, id)));
   const setLabels = setNames.flatMap((setName) =>
     (setName === 'bivalves' ? BIVALVE_NAMES : [setName]).map((name) =>
       i18n.t(`rules.speciesSets.${name}`),
@@ -86,12 +90,6 @@ export function formatStatus(status: SpeciesStatus): string {
   const conditions =
     status.type === 'open' ? [formatWildLimit(status.terms), formatSizeLimit(status.terms)] : [];
   return compact([formatShortStatus(status), ...conditions]).join(', ');
-}
-
-/** Like `formatStatus`, but gives no limits where closures cover the whole location. */
-export function formatSummary({ type, status }: SpeciesSummary): string {
-  const isClosed = type === 'closed' || type === 'contaminated';
-  return isClosed ? i18n.t(`rules.statuses.${type}`) : formatStatus(status);
 }
 
 /** Formats what a closure covers: "Part of Subarea 17-12" or "All of Area 21". */

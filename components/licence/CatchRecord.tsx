@@ -17,11 +17,11 @@ import { useOptionalContent } from '@/hooks/useContent';
 import { useLicenceCatchRecord } from '@/hooks/useLicences';
 import { formatDate, formatSeason } from '@/locales/formatDates';
 import { formatLocationNumber, formatSpeciesName } from '@/locales/formatNames';
+import { preventHyphenBreaks } from '@/locales/formatRules';
 
 import { SeasonTotals } from './SeasonTotals';
 
 const INITIAL_ROW_COUNT = 30;
-const UNBREAKABLE_HYPHEN = '-\u2060';
 
 function KeptCatchRow({ catchRecord, trip, location }: KeptCatch): ReactElement {
   const { t } = useTranslation();
@@ -31,7 +31,7 @@ function KeptCatchRow({ catchRecord, trip, location }: KeptCatch): ReactElement 
     <ListRow
       leading={<SpeciesImage speciesId={speciesId} width={56} />}
       title={count > 1 ? t('licence.record.speciesCount', { species, count }) : species}
-      subtitle={formatLocationNumber(location).replace('-', UNBREAKABLE_HYPHEN)}
+      subtitle={preventHyphenBreaks(formatLocationNumber(location))}
       trailing={
         <Column align="flex-end" gap="xxs">
           {lengthCm === undefined ? (

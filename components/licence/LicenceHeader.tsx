@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { StackHeader } from '@/components/ui/Header';
 import { Pill } from '@/components/ui/Pill';
 import { spacing } from '@/constants/theme';
+import { useHasMinWidth } from '@/hooks/useHasMinWidth';
 import { useIsOffline } from '@/hooks/useIsOffline';
 
 /** Below this width, at the default text size, the pill would overlap the title. */
@@ -12,11 +13,11 @@ const MIN_PILL_WINDOW_WIDTH = 260;
 
 export function LicenceHeader(): ReactElement {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const isWide = useHasMinWidth(MIN_PILL_WINDOW_WIDTH);
   const isOffline = useIsOffline();
   const title = t('licence.title');
   if (!isOffline) return <StackHeader title={title} />;
-  if (width / fontScale < MIN_PILL_WINDOW_WIDTH) {
+  if (!isWide) {
     return <StackHeader title={title} subtitle={t('common.offline')} />;
   }
 

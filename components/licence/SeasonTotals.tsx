@@ -8,6 +8,7 @@ import { IconLabel } from '@/components/ui/IconLabel';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing, type ColorName } from '@/constants/theme';
+import { formatMidSentence } from '@/locales/formatNames';
 
 const MAX_SEGMENT_COUNT = 10;
 
@@ -69,7 +70,7 @@ export function SeasonTotals({ totals }: { totals: SeasonTotal[] }): ReactElemen
   const { t } = useTranslation();
   const limitScopes = totals.flatMap(({ label, limit }) =>
     limit && limit.label !== label
-      ? [t('licence.record.limitScope', { label, limitLabel: limit.label })]
+      ? [t('licence.record.limitScope', { fish: formatMidSentence(limit.label) })]
       : [],
   );
   return (

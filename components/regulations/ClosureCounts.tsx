@@ -9,13 +9,7 @@ import { CLOSURE_STYLES } from './statusStyles';
 const CLOSURE_TYPES = ['closure', 'contamination'] as const;
 
 /** Renders one label for each type among `closures`, for the parent to lay out. */
-export function ClosureCounts({
-  closures,
-  isProminent,
-}: {
-  closures: Closure[];
-  isProminent?: boolean;
-}): ReactElement {
+export function ClosureCounts({ closures }: { closures: Closure[] }): ReactElement {
   const { t } = useTranslation();
   if (closures.length === 0) {
     return <IconLabel icon="minus-circle-outline" label={t('regulations.closures.none')} />;
@@ -30,9 +24,8 @@ export function ClosureCounts({
             <IconLabel
               key={type}
               icon={icon}
-              iconColor={tone}
-              color={isProminent ? tone : 'textSecondary'}
-              weight={isProminent ? 'medium' : 'regular'}
+              color={tone}
+              weight="medium"
               label={t(`regulations.closures.counts.${type}`, { count })}
             />
           )

@@ -3,8 +3,7 @@ import { upperFirst } from 'es-toolkit/string';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
@@ -27,38 +26,28 @@ export function ClosureRow({ closure, query, distanceText }: ClosureRowProps): R
   const needsExtent = !closure.polygon && query.subareaId === undefined;
   return (
     <Touchable onPress={() => openClosure(closure, query.date)} style={styles.row}>
-      <Column fill gap="xs">
-        <Row wrap gap="xs" justify="space-between">
-          <Text variant="strong">{closure.name}</Text>
-          {distanceText !== undefined && (
-            <Text variant="footnote" weight="semibold">
-              {distanceText}
-            </Text>
-          )}
-        </Row>
-        <Row wrap>
-          <NewClosurePill closures={[closure]} />
-          <ClosurePill closure={closure} date={query.date} />
-          <Text variant="footnote" color="textPrimary">
-            {upperFirst(formatSpeciesList(content, closure.speciesIds))}
-          </Text>
-        </Row>
-        {needsExtent && (
-          <Text variant="footnote">{preventHyphenBreaks(formatClosureExtent(closure))}</Text>
-        )}
-        <Text variant="footnote">{formatDateRange(closure.start, closure.end)}</Text>
-      </Column>
-      <Icon name="chevron-right" size="md" color="textMuted" />
+      <Row wrap gap="xs">
+        <Text variant="strong" style={styles.name}>
+          {closure.name}
+        </Text>
+        <NewClosurePill closures={[closure]} />
+        <ClosurePill closure={closure} date={query.date} />
+      </Row>
+      <Row wrap gap="xs" justify="space-between">
+        <Text variant="footnote" color="textPrimary">
+          {upperFirst(formatSpeciesList(content, closure.speciesIds))}
+        </Text>
+        {distanceText !== undefined && <Text variant="footnote">{distanceText}</Text>}
+      </Row>
+      {needsExtent && (
+        <Text variant="footnote">{preventHyphenBreaks(formatClosureExtent(closure))}</Text>
+      )}
+      <Text variant="footnote">{formatDateRange(closure.start, closure.end)}</Text>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: spacing.row,
-    paddingRight: spacing.sm,
-    paddingVertical: 10,
-  },
+  row: { gap: spacing.xxs, paddingHorizontal: spacing.row, paddingVertical: 10 },
+  name: { flexGrow: 1, flexBasis: '50%' },
 });

@@ -14,6 +14,7 @@ import { colors, radii, spacing } from '@/constants/theme';
 import { useToday } from '@/hooks/useClock';
 import { useClosures } from '@/hooks/useClosures';
 import { useContent } from '@/hooks/useContent';
+import { useHasMinWidth } from '@/hooks/useHasMinWidth';
 import { formatAreaName } from '@/locales/formatNames';
 import { preventHyphenBreaks } from '@/locales/formatRules';
 
@@ -21,7 +22,10 @@ import { openArea } from './areaNavigation';
 import { ClosureCounts } from './ClosureCounts';
 
 const PREVIEW_SIZE = { width: 88, height: 88 };
-const PREVIEW_MAP_WIDTH = 130;
+const COMPACT_PREVIEW_SIZE = { width: 48, height: 72 };
+/** The narrowest window in which the texts fit beside `PREVIEW_SIZE`. */
+const MIN_WIDE_WINDOW_WIDTH = 360;
+const PREVIEW_MAP_WIDTH = 420;
 
 export function DetectedLocationCard({
   location,
@@ -32,6 +36,7 @@ export function DetectedLocationCard({
 }): ReactElement {
   const { t } = useTranslation();
   const content = useContent();
+  const isWide = useHasMinWidth(MIN_WIDE_WINDOW_WIDTH);
   const { areaId, subareaId } = location;
   const area = findArea(content, areaId);
   const { current: closures } = useClosures({ ...location, date: useToday() });
@@ -46,8 +51,10 @@ export function DetectedLocationCard({
           <View style={styles.preview}>
             <MapPreview
               area={area}
+              subareaId={subareaId}
+              closures={closures}
               focus={position}
-              size={PREVIEW_SIZE}
+              size={isWide ? PREVIEW_SIZE : COMPACT_PREVIEW_SIZE}
               mapWidth={PREVIEW_MAP_WIDTH}
             />
           </View>
@@ -60,7 +67,7 @@ export function DetectedLocationCard({
             label={preventHyphenBreaks(label)}
           />
           <Text variant="heading">{formatAreaName(content, areaId)}</Text>
-          <ClosureCounts isProminent closures={closures} />
+          <ClosureCounts closures={closures} />
         </Column>
         <Icon name="chevron-right" size="md" />
       </Touchable>

@@ -13,7 +13,7 @@ import { useContentRefresh } from '@/hooks/useContentRefresh';
 import { AreasByRegion, AreaSearchResults } from './AreaList';
 import { LastUpdated } from './LastUpdated';
 import { NearMeCard } from './NearMeCard';
-import { SaveMapsCard } from './SaveMapsCard';
+import { SaveMapsButton } from './SaveMapsButton';
 
 export function RegulationsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -22,7 +22,10 @@ export function RegulationsScreen(): ReactElement {
   const isSearching = searchText.trim() !== '';
 
   return (
-    <Screen header={<TabHeader title={t('regulations.title')} />} onRefresh={refreshContent}>
+    <Screen
+      header={<TabHeader title={t('regulations.title')} trailing={<SaveMapsButton />} />}
+      onRefresh={refreshContent}
+    >
       <Column style={styles.subtitle}>
         <LastUpdated />
       </Column>
@@ -32,20 +35,18 @@ export function RegulationsScreen(): ReactElement {
         onChangeText={setSearchText}
       />
       <StaleContentNotice />
-      {isSearching && (
+      {isSearching ? (
         <AreaSearchResults searchText={searchText} onClear={() => setSearchText('')} />
+      ) : (
+        <>
+          <NearMeCard />
+          <AreasByRegion />
+        </>
       )}
-      {/* Stays mounted during a search, so that a running map download keeps its progress. */}
-      <Column gap="md" style={isSearching && styles.hidden}>
-        <NearMeCard />
-        <SaveMapsCard />
-      </Column>
-      {!isSearching && <AreasByRegion />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   subtitle: { marginTop: -spacing.xs },
-  hidden: { display: 'none' },
 });

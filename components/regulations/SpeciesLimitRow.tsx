@@ -37,7 +37,16 @@ function CollapsedLimits({
 
   // A list by subarea must not give a limit for one that a closure covers.
   const status = summary.type === 'varies' ? getEffectiveStatus(content, query) : summary.status;
-  if (status.type === 'open') return <RuleTerms terms={status.terms} />;
+  if (status.type === 'open') {
+    const { terms } = status;
+    return (
+      <>
+        <RuleTerms terms={terms} />
+        {/* A note can restrict the limits, as "Males only" does. */}
+        {terms.notes !== '' && <Text variant="caption">{terms.notes}</Text>}
+      </>
+    );
+  }
   if (status.type !== 'varies') {
     return <Text variant="footnote">{t(`regulations.limits.explanations.${status.type}`)}</Text>;
   }

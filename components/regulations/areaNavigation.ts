@@ -2,7 +2,7 @@ import type { Closure, FishingLocation, IsoDate } from '@saltchuck/domain';
 import { router } from 'expo-router';
 
 /** Without `date`, a screen shows today's rules. */
-type AreaParams = FishingLocation & { date?: IsoDate; closureId?: string };
+type AreaParams = FishingLocation & { date?: IsoDate; closureId?: string; speciesId?: string };
 
 export function openArea(params: AreaParams): void {
   router.push({ pathname: '/area/[areaId]', params: { ...params } });

@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useContentImage } from '@/hooks/useContentImage';
+import { formatMidSentence } from '@/locales/formatNames';
 
 /** Fills its parent at full resolution. `children` overlay the picture once it is on the phone. */
 export function PlateImage({
@@ -33,7 +34,9 @@ export function PlateImage({
     <>
       <Image
         accessible
-        accessibilityLabel={t('species.plate.label', { name: species.commonName })}
+        accessibilityLabel={t('species.plate.label', {
+          name: formatMidSentence(species.commonName),
+        })}
         source={{ uri: image.uri }}
         allowDownscaling={false}
         cachePolicy="none"

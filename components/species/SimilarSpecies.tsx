@@ -9,6 +9,7 @@ import { Divider } from '@/components/ui/Divider';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useContent } from '@/hooks/useContent';
+import { formatMidSentence } from '@/locales/formatNames';
 
 import { SpeciesFigure, useFigureColumnCount } from './SpeciesFigure';
 
@@ -37,7 +38,7 @@ function ComparisonCard({ species, other }: { species: Species; other: Species }
       </View>
       <Divider />
       <ListRow
-        title={t('species.similar.open', { name: other.commonName })}
+        title={t('species.similar.open', { name: formatMidSentence(other.commonName) })}
         titleColor="primary"
         onPress={() => router.push(`/species/${other.id}`)}
       />

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StaleContentNotice } from '@/components/content/StaleContentNotice';
+import { ShellfishCheck } from '@/components/regulations/ShellfishCheck';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -53,6 +54,7 @@ export function SpeciesDetail({ species }: { species: Species }): ReactElement {
       </Section>
       <StaleContentNotice />
       <SpeciesLimits speciesId={speciesId} />
+      {species.isBivalve && <ShellfishCheck />}
       <SimilarSpecies species={species} />
       <NotesSection title={t('species.notes')} text={species.idNotes} />
       <NotesSection title={t('species.measurement')} text={species.measurementNotes} />

@@ -1,18 +1,18 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SpeciesImage } from '@/components/content/SpeciesImage';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing } from '@/constants/theme';
+import { useHasMinWidth } from '@/hooks/useHasMinWidth';
 
 /** At font scale 1, the narrowest window in which two columns each fit the longest word. */
 const MIN_TWO_COLUMN_WIDTH = 250;
 
 export function useFigureColumnCount(): number {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale >= MIN_TWO_COLUMN_WIDTH ? 2 : 1;
+  return useHasMinWidth(MIN_TWO_COLUMN_WIDTH) ? 2 : 1;
 }
 
 interface SpeciesFigureProps {

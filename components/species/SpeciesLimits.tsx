@@ -1,9 +1,10 @@
 import { getSpeciesSummary, type FishingLocation } from '@saltchuck/domain';
-import { router } from 'expo-router';
+import { compact } from 'es-toolkit/array';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LocationPicker } from '@/components/content/LocationPicker';
+import { openArea } from '@/components/regulations/areaNavigation';
 import { SpeciesStatusPill } from '@/components/regulations/SpeciesStatusPill';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
@@ -13,7 +14,7 @@ import { useToday } from '@/hooks/useClock';
 import { useContent } from '@/hooks/useContent';
 import { useAreaDetection } from '@/hooks/usePosition';
 import { formatList, formatLocationNumber } from '@/locales/formatNames';
-import { formatSummary } from '@/locales/formatRules';
+import { formatStatus } from '@/locales/formatRules';
 
 interface LimitsRowProps {
   speciesId: string;
@@ -23,18 +24,20 @@ interface LimitsRowProps {
 
 function LimitsRow({ speciesId, location, source }: LimitsRowProps): ReactElement {
   const { t } = useTranslation();
-  const summary = getSpeciesSummary(useContent(), { ...location, speciesId, date: useToday() });
-  const hasLimits = summary.type === 'open' || summary.type === 'closedInParts';
+  const { type, status } = getSpeciesSummary(useContent(), {
+    ...location,
+    speciesId,
+    date: useToday(),
+  });
+  const hasLimits = status.type === 'open' && (type === 'open' || type === 'closedInParts');
   return (
     <ListRow
       title={t(`species.limits.${source}`, {
         location: location.subareaId ?? formatLocationNumber(location),
       })}
-      subtitle={hasLimits && formatSummary(summary)}
-      trailing={<SpeciesStatusPill type={summary.type} />}
-      onPress={() =>
-        router.push({ pathname: '/area/[areaId]', params: { ...location, speciesId } })
-      }
+      subtitle={hasLimits && compact([formatStatus(status), status.terms.notes]).join('\n')}
+      trailing={<SpeciesStatusPill type={type} />}
+      onPress={() => openArea({ ...location, speciesId })}
     />
   );
 }

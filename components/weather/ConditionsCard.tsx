@@ -45,12 +45,12 @@ export function ConditionsCard({ conditions, isStale }: ConditionsCardProps): Re
           {formatWindLabel(windDirectionDegrees)}
         </Text>
         <Row wrap align="baseline" style={styles.speed}>
-          <Text variant="display">{formatWholeNumber(windKn)}</Text>
-          <Text variant="headline">
-            {t('weather.units.knots')}
-            <Text variant="large" color="textSecondary">
-              {t('weather.present.gusts', { speed: formatWholeNumber(gustKn) })}
-            </Text>
+          <Row gap="xs" align="baseline">
+            <Text variant="display">{formatWholeNumber(windKn)}</Text>
+            <Text variant="headline">{t('weather.units.knots')}</Text>
+          </Row>
+          <Text variant="large" color="textSecondary">
+            {t('weather.present.gusts', { speed: formatWholeNumber(gustKn) })}
           </Text>
         </Row>
         <Row wrap style={styles.measurements}>
@@ -81,6 +81,6 @@ const styles = StyleSheet.create({
     padding: spacing.row,
     paddingLeft: spacing.lg,
   },
-  speed: { columnGap: spacing.xs, rowGap: 0 },
+  speed: { columnGap: spacing.sm, rowGap: 0 },
   measurements: { columnGap: spacing.md, rowGap: 0, marginBottom: spacing.xxs },
 });

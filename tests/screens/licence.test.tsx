@@ -343,7 +343,7 @@ describe('catch record', () => {
 
     await renderSignedIn('/licence', { content: buildContent({ aggregateLimits: [limit] }) });
 
-    expectTexts('2 of 2', 'At limit', 'Chinook × 2', 'Aug 6', 'Subarea 17-\u20601', '74 cm');
+    expectTexts('2 of 2', 'At limit', 'Chinook × 2', 'Aug 6', 'Subarea 17\u20111', '74 cm');
   });
 });
 

@@ -11,7 +11,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit/math';
 import * as Location from 'expo-location';
 import { Linking, RefreshControl } from 'react-native';
+import { ClipPath } from 'react-native-svg';
 
+import { LayerShapes } from '@/components/map/LayerShapes';
+import { WaterClip } from '@/components/map/WaterClip';
 import { ZoomView } from '@/components/ui/ZoomView';
 import { launchStores } from '@/tests/support/launchStores';
 import { mockPosition } from '@/tests/support/mockPosition';
@@ -86,8 +89,7 @@ describe('area list', () => {
   it('shows closure counts, the publication time and the source', async () => {
     await renderRoute('/regulations');
 
-    expectText('1 closure');
-    expectText('1 contamination area');
+    expectText('2 closures');
     expectText('Last updated Aug 12, 6:12 a.m.');
     expectText('Test source');
   });
@@ -187,12 +189,15 @@ describe('Area Detail', () => {
     expectText('Next change Sep 1: 2 a day, min 62 cm');
   });
 
-  it('shows the wild limit and the notes', async () => {
-    await renderRoute('/area/17?speciesId=coho');
+  it.each(['/area/17', '/area/17?speciesId=coho'])(
+    'shows the wild limit and the notes at %s',
+    async (url) => {
+      await renderRoute(url);
 
-    expectText('Hatchery only. Release wild fish.');
-    expectText('Barbless hooks only.');
-  });
+      expectText('Hatchery only. Release wild fish.');
+      expectText('Barbless hooks only.');
+    },
+  );
 
   it('shows a warning and no limit for a bivalve in a contaminated subarea', async () => {
     await renderRoute('/area/17?subareaId=17-1&speciesId=manila-clam');
@@ -211,7 +216,7 @@ describe('Area Detail', () => {
   it('warns when the device is inside a polygon closure', async () => {
     await renderRoute('/area/17?subareaId=17-1', { position: buildPosition({ lat: 49.25 }) });
 
-    expectText('You’re inside a closure for Lingcod');
+    expectText('You’re inside a closure for lingcod');
   });
 
   it('lists a closure as upcoming before its start', async () => {
@@ -277,6 +282,19 @@ describe('map', () => {
     expect(screen.getByLabelText('Your position')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['clips subarea shading to mapWaterPath', 'M0 0l9 0 0 9z', 1],
+    ['draws subarea shading unclipped without mapWaterPath', undefined, 0],
+  ])('%s', async (_title, mapWaterPath, expectedClipCount) => {
+    await renderRoute('/area/17', {
+      content: { ...content, areas: [buildArea({ mapWaterPath })] },
+    });
+
+    const clippedLayers = screen.UNSAFE_getByType(WaterClip).findAllByType(LayerShapes);
+    expect(clippedLayers.map(({ props }) => props.layer)).toEqual(['subareaContamination']);
+    expect(screen.UNSAFE_queryAllByType(ClipPath)).toHaveLength(expectedClipCount);
+  });
+
   it('hides a saved image that a newer release has replaced', async () => {
     const { server, services } = await renderRoute('/area/17/map');
     jest.spyOn(services.backend, 'downloadImage').mockRejectedValue(new Error('timeout'));
@@ -302,11 +320,12 @@ describe('map', () => {
   it('saves all maps on a retry after a failure', async () => {
     const { server } = await renderRoute('/regulations');
     server.network = 'offline';
-    await pressControl(/Save all maps/);
-    expectText('0 of 2 saved · 0.4 MB to go');
+    await pressControl('Offline maps');
+    await pressControl('Save all maps');
+    expectText('Some maps didn’t save');
     server.network = 'online';
 
-    await pressControl(/Some maps didn’t save/);
+    await pressControl('Save all maps');
 
     expectText('All maps saved');
   });
@@ -315,9 +334,11 @@ describe('map', () => {
     const { server } = await renderRoute('/regulations');
     server.network = 'stalled';
 
-    await pressControl(/Save all maps/);
+    await pressControl('Offline maps');
+    await pressControl('Save all maps');
 
-    expect(screen.getByRole('progressbar', { name: 'Saving maps' })).toHaveAccessibilityValue({
+    expectText('0 of 2 saved · 0.4 MB to go');
+    expect(screen.getByRole('progressbar', { name: 'Maps saved' })).toHaveAccessibilityValue({
       now: 0,
       max: 2,
     });
@@ -333,7 +354,7 @@ describe('nearby closures on Home', () => {
     const [first, second] = screen.getAllByRole('button', { name: /biotoxin|Five Finger/ });
 
     expect(first).toHaveTextContent(/You’re inside this closureIt applies to Manila clam\./);
-    expect(second).toHaveTextContent(/Closed · Lingcod2\.2 kmNorth/);
+    expect(second).toHaveTextContent(/Closed · lingcod2\.2 kmNorth/);
   });
 
   it('opens the description, dates and extent of a closure', async () => {

@@ -100,6 +100,20 @@ describe('Species detail', () => {
     expect(screen.queryByText(/2 a day/)).toBeNull();
   });
 
+  it('shows the notes of the rule with its limits', async () => {
+    const regulations = [buildRegulation({ notes: 'Barbless hooks only.' })];
+
+    await renderChinook({ content: { ...content, regulations } });
+
+    expect(screen.getByText(/Barbless hooks only/)).toBeOnTheScreen();
+  });
+
+  it('links to the official check for a bivalve', async () => {
+    await renderApp('/species/manila-clam', { content: buildContent() });
+
+    expect(screen.getByRole('link', { name: 'Check DFO’s shellfish map' })).toBeOnTheScreen();
+  });
+
   it('names the adjacent subarea near a boundary', async () => {
     await renderChinook({ position: createPosition(-123.7505) });
 

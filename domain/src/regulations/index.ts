@@ -1,7 +1,7 @@
 export { countKeptTowardLimit, findAggregateLimits, getLimitSubareaIds } from './aggregateLimits';
 export { listKeptCatches, type KeptCatch } from './keptCatches';
 export { findRegulations, type RegulationQuery } from './lookup';
-export { getEffectiveStatus, getSpeciesStatus } from './status';
+export { getEffectiveStatus } from './status';
 export type { RegulationTerms, RuleVariant, SpeciesRule, SpeciesStatus } from './status';
 export * from './summary';
 export * from './timeline';

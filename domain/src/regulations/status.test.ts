@@ -1,5 +1,5 @@
-import { buildArea, buildContent, buildRegulation } from '../testing/builders';
-import { getSpeciesStatus } from './status';
+import { buildArea, buildClosure, buildContent, buildRegulation } from '../testing/builders';
+import { getEffectiveStatus, getSpeciesStatus } from './status';
 
 const query = { speciesId: 'chinook', areaId: '17', date: '2026-08-15' };
 
@@ -39,5 +39,19 @@ describe('getSpeciesStatus', () => {
         { subareaIds: ['17-2'], rule: { type } },
       ],
     });
+  });
+});
+
+describe('getEffectiveStatus', () => {
+  it.each([
+    ['closure', 'closed'],
+    ['contamination', 'contaminated'],
+  ])('for an open row under an area-wide %s returns %s', (type, expected) => {
+    const content = buildContent({
+      regulations: [buildRegulation()],
+      closures: [buildClosure({ type, speciesIds: ['chinook'] })],
+    });
+
+    expect(getEffectiveStatus(content, query).type).toBe(expected);
   });
 });

@@ -17,12 +17,16 @@ export type RegulationTerms = Pick<
   | 'notes'
 >;
 
-/** `outOfSeason` is closed: the location has rows, but none contains the date. */
+/**
+ * `outOfSeason` is closed: the location has rows, but none contains the date. Only
+ * `getEffectiveStatus` returns `contaminated`.
+ */
 export type SpeciesRule =
   | { type: 'open'; terms: RegulationTerms }
   | { type: 'nonRetention'; terms: RegulationTerms }
   | { type: 'closed'; terms: RegulationTerms }
   | { type: 'outOfSeason' }
+  | { type: 'contaminated' }
   | { type: 'noRule' };
 
 export interface RuleVariant {
@@ -88,16 +92,19 @@ export function findSpeciesClosures(content: Content, query: RegulationQuery): C
   );
 }
 
-/** Returns the status by regulations, with each subarea that a closure covers entirely as closed. */
+/** Returns the status by regulations, overridden in each subarea that a closure covers entirely. */
 export function getEffectiveStatus(content: Content, query: RegulationQuery): SpeciesStatus {
   const closures = findSpeciesClosures(content, query);
   return mergeSubareaRules(
     listSubareaRules(content, query).map(({ subareaId, rule }) => {
       const location = { areaId: query.areaId, subareaId };
-      const isCovered = closures.some(
+      const coveringClosures = closures.filter(
         (closure) => getClosureCoverage(content, closure, location) === 'covered',
       );
-      return { subareaId, rule: isCovered ? CLOSURE_RULE : rule };
+      if (coveringClosures.some(({ type }) => type === 'contamination')) {
+        return { subareaId, rule: { type: 'contaminated' } };
+      }
+      return { subareaId, rule: coveringClosures.length > 0 ? CLOSURE_RULE : rule };
     }),
   );
 }
