@@ -50,7 +50,7 @@ export function createImageStore({ services, files, signal }: StoreContext): Sto
       savedImageByName: {},
 
       async load() {
-        const entries = (await files.listFiles(IMAGE_DIRECTORY))
+        const entries = (await files.listFiles(IMAGE_DIRECTORY).catch(() => []))
           .filter(({ name }) => name.endsWith('.webp'))
           .map(({ name, uri }) => [getImageName(name), { imageUrl: name, uri }]);
         set({ savedImageByName: Object.fromEntries(entries) });

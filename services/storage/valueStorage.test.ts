@@ -10,6 +10,11 @@ function createStorage(scopeName = 'device', gate = createWriteGate()) {
   return createValueStorage(AsyncStorage, scopeName, gate);
 }
 
+async function listSetAsideTexts() {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.includes('/unreadable/'));
+  return (await AsyncStorage.multiGet(keys)).map(([, text]) => text);
+}
+
 describe('ValueStorage', () => {
   it('stores a value with the format version under the scope prefix', async () => {
     await createStorage().writeValue('count', 0);
@@ -41,8 +46,7 @@ describe('ValueStorage', () => {
     await storage.readValue('count', z.number());
     await storage.writeValue('count', 2);
 
-    const [unreadableKey] = await storage.listUnreadableKeys();
-    expect(await AsyncStorage.getItem(`device/unreadable/${unreadableKey}`)).toBe(text);
+    expect(await listSetAsideTexts()).toEqual([text]);
   });
 
   it('refuses a value that Android could not read back', async () => {
@@ -56,5 +60,35 @@ describe('ValueStorage', () => {
     await gate.close();
 
     await expect(createStorage('device', gate).writeValue('count', 1)).rejects.toThrow('closed');
+  });
+});
+
+describe.each([
+  ['a full disk', ['setItem']],
+  ['a read error', ['multiGet', 'getItem']],
+])('an unreadable value that %s leaves under its key', (_description, failingMethodNames) => {
+  let storage;
+  let valueByKey;
+  beforeEach(async () => {
+    storage = createStorage();
+    await AsyncStorage.setItem('device/items/a', TRUNCATED_TEXT);
+    await storage.writeValue('items/b', 1);
+    for (const name of failingMethodNames)
+      AsyncStorage[name].mockRejectedValueOnce(new Error('EIO'));
+    valueByKey = await storage.readValues('items/', z.number());
+  });
+
+  it('does not affect the other values', () => {
+    expect(valueByKey).toEqual(new Map([['b', 1]]));
+  });
+
+  it('is listed as unreadable', async () => {
+    expect(await storage.listUnreadableKeys()).toEqual(['items/a']);
+  });
+
+  it('is set aside before its key is written again', async () => {
+    await storage.writeValue('items/a', 2);
+
+    expect(await listSetAsideTexts()).toEqual([TRUNCATED_TEXT]);
   });
 });

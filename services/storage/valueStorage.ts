@@ -1,4 +1,5 @@
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
+import { noop } from 'es-toolkit/function';
 import { z } from 'zod';
 
 import type { WriteGate } from './writeGate';
@@ -16,7 +17,7 @@ const envelopeSchema = z.object({
 
 export type KeyValueDatabase = Pick<
   AsyncStorageStatic,
-  'getAllKeys' | 'multiGet' | 'setItem' | 'multiRemove'
+  'getAllKeys' | 'getItem' | 'multiGet' | 'setItem' | 'multiRemove'
 >;
 
 /** Versioned, validated values under one key prefix. All keys are relative to that prefix. */
@@ -27,7 +28,7 @@ export interface ValueStorage {
   readValues<Value>(keyPrefix: string, schema: z.ZodType<Value>): Promise<Map<string, Value>>;
   writeValue(key: string, value: unknown): Promise<void>;
   removeValues(keys: string[]): Promise<void>;
-  /** Lists the values that were set aside as unreadable, each as `<original key>@<epoch ms>`. */
+  /** Returns the original key of each unreadable value, so a key can repeat. */
   listUnreadableKeys(): Promise<string[]>;
 }
 
@@ -61,40 +62,65 @@ export function createValueStorage(
   gate: WriteGate,
 ): ValueStorage {
   const scopePrefix = `${scopeName}/`;
+  const unreadablePrefix = scopePrefix + UNREADABLE_KEY_PREFIX;
+  /** The keys that still hold an unreadable value, which is set aside before their next write. */
+  const blockedKeys = new Set<string>();
 
-  /** Moves `text` to a key that nothing writes, so that the original key can be used again. */
-  function setAsideText(fullKey: string, text: string): Promise<void> {
-    const key = fullKey.slice(scopePrefix.length);
-    return gate.runWrite(async () => {
-      await database.setItem(`${scopePrefix}${UNREADABLE_KEY_PREFIX}${key}@${Date.now()}`, text);
-      await database.multiRemove([fullKey]);
+  /** Moves the value to a key that nothing writes, so that `key` can be used again. */
+  async function setAsideValue(key: string): Promise<void> {
+    const text = await readText(key);
+    if (text !== null) await database.setItem(`${unreadablePrefix}${key}@${Date.now()}`, text);
+    await database.multiRemove([scopePrefix + key]);
+    blockedKeys.delete(key);
+  }
+
+  function readText(key: string): Promise<string | null> {
+    return database.getItem(scopePrefix + key).catch(() => {
+      blockedKeys.add(key);
+      return null;
     });
   }
 
+  /** `multiGet` rejects as a whole when the database cannot read one of its keys. */
+  function readTexts(keys: string[]): Promise<(string | null)[]> {
+    return database.multiGet(keys.map((key) => scopePrefix + key)).then(
+      (items) => items.map(([, text]) => text),
+      () => Promise.all(keys.map(readText)),
+    );
+  }
+
   async function readEntries<Value>(
-    fullKeys: string[],
+    keys: string[],
     schema: z.ZodType<Value>,
   ): Promise<[string, Value][]> {
+    const texts = await readTexts(keys);
     const entries: [string, Value][] = [];
-    for (const [fullKey, text] of await database.multiGet(fullKeys)) {
+    for (const [index, key] of keys.entries()) {
+      const text = texts[index];
       if (typeof text !== 'string') continue;
       const value = parseStoredText(text, schema);
-      if (value === undefined) await setAsideText(fullKey, text);
-      else entries.push([fullKey, value]);
+      if (value === undefined) {
+        blockedKeys.add(key);
+        // A full disk must not fail the launch.
+        await gate.runWrite(() => setAsideValue(key)).catch(noop);
+      } else {
+        entries.push([key, value]);
+      }
     }
     return entries;
   }
 
   return {
     async readValue(key, schema) {
-      const [entry] = await readEntries([scopePrefix + key], schema);
+      const [entry] = await readEntries([key], schema);
       return entry?.[1];
     },
 
     async readValues(keyPrefix, schema) {
-      const fullPrefix = scopePrefix + keyPrefix;
-      const entries = await readEntries(await listKeys(database, fullPrefix), z.compile(schema));
-      return new Map(entries.map(([fullKey, value]) => [fullKey.slice(fullPrefix.length), value]));
+      const fullKeys = await listKeys(database, scopePrefix + keyPrefix);
+      const keys = fullKeys.map((fullKey) => fullKey.slice(scopePrefix.length));
+      const entries = await readEntries(keys, schema);
+      return new Map(entries.map(([key, value]) => [key.slice(keyPrefix.length), value]));
     },
 
     async writeValue(key, value) {
@@ -105,7 +131,10 @@ export function createValueStorage(
           `Value of key "${key}" has ${byteCount} bytes; the maximum is ${MAX_VALUE_BYTE_COUNT}`,
         );
       }
-      await gate.runWrite(() => database.setItem(scopePrefix + key, text));
+      await gate.runWrite(async () => {
+        if (blockedKeys.has(key)) await setAsideValue(key);
+        await database.setItem(scopePrefix + key, text);
+      });
     },
 
     removeValues: (keys) =>
@@ -117,8 +146,10 @@ export function createValueStorage(
       ),
 
     async listUnreadableKeys() {
-      const fullPrefix = scopePrefix + UNREADABLE_KEY_PREFIX;
-      return (await listKeys(database, fullPrefix)).map((key) => key.slice(fullPrefix.length));
+      const setAsideKeys = (await listKeys(database, unreadablePrefix)).map((fullKey) =>
+        fullKey.slice(unreadablePrefix.length, fullKey.lastIndexOf('@')),
+      );
+      return [...setAsideKeys, ...blockedKeys];
     },
   };
 }

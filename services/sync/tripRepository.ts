@@ -51,7 +51,7 @@ export function createTripRepository(
       entryByTripId = await storage.readValues(TRIP_KEY_PREFIX, tripEntrySchema);
       unreadableTripIds = (await storage.listUnreadableKeys())
         .filter((key) => key.startsWith(TRIP_KEY_PREFIX))
-        .map((key) => key.slice(TRIP_KEY_PREFIX.length, key.lastIndexOf('@')));
+        .map((key) => key.slice(TRIP_KEY_PREFIX.length));
       onEntriesChange(listEntries());
     },
     listEntries,

@@ -20,6 +20,7 @@ export function createMemoryDatabase(): KeyValueDatabase {
   const textByKey = new Map<string, string>();
   return {
     getAllKeys: async () => [...textByKey.keys()],
+    getItem: async (key) => textByKey.get(key) ?? null,
     multiGet: async (keys) => keys.map((key) => [key, textByKey.get(key) ?? null]),
     setItem: async (key, text) => void textByKey.set(key, text),
     multiRemove: async (keys) => keys.forEach((key) => textByKey.delete(key)),
