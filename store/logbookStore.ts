@@ -32,8 +32,6 @@ export interface LogbookState extends LogbookView, LogbookEditor {
   discardPhoto: (photoKey: string) => Promise<void>;
   /** Resolves to `undefined` when the server lacks the photo too; rejects when a download fails. */
   getPhotoUri: (photoKey: string) => Promise<string | undefined>;
-  /** Rejects unless the server then holds the trip and all of its catches, without a conflict. */
-  syncTrip: (tripId: string) => Promise<void>;
   /** Syncs and submits the trip. Any error sets its `guideStatus` to `failed` and rejects. */
   submitGuideLog: (tripId: string) => Promise<void>;
 }
@@ -93,7 +91,6 @@ export function createLogbookStore(
         async (photoKey: string) =>
           (await files.getUri(getPhotoFileKey(photoKey))) ?? queuePhotoDownload(context, photoKey),
       ),
-      syncTrip: engine.syncTrip,
       submitGuideLog: deduplicateCalls(engine.submitGuideLog),
     };
   });

@@ -5,6 +5,7 @@ import {
   USER_COLLECTIONS,
   type RecordVersion,
 } from '@saltchuck/domain';
+import { compact } from 'es-toolkit/array';
 import {
   collection,
   doc,
@@ -49,6 +50,10 @@ function getCursor(snapshot: QueryDocumentSnapshot): PullCursor {
   return { seconds, nanoseconds, documentId: snapshot.id };
 }
 
+function listCursorValues(cursor: PullCursor): unknown[] {
+  return compact([new Timestamp(cursor.seconds, cursor.nanoseconds), cursor.documentId]);
+}
+
 async function pullPage<Version extends RecordVersion>(
   reference: CollectionReference,
   schema: z.ZodType<Version>,
@@ -61,9 +66,7 @@ async function pullPage<Version extends RecordVersion>(
       where('syncedAt', '>=', new Timestamp(0, 0)),
       orderBy('syncedAt'),
       orderBy(documentId()),
-      ...(cursor
-        ? [startAfter(new Timestamp(cursor.seconds, cursor.nanoseconds), cursor.documentId)]
-        : []),
+      ...(cursor ? [startAfter(...listCursorValues(cursor))] : []),
       limit(PAGE_SIZE),
     ),
   );

@@ -1,13 +1,12 @@
 import type { CatchVersion, TripVersion, VersionSet } from '@saltchuck/domain';
-import { z } from 'zod';
 
-/** A document's `syncedAt` and id. The id is needed because one transaction has one timestamp. */
-export const pullCursorSchema = z.object({
-  seconds: z.int(),
-  nanoseconds: z.int(),
-  documentId: z.string(),
-});
-export type PullCursor = z.infer<typeof pullCursorSchema>;
+/** The `syncedAt` after which a page starts. */
+export interface PullCursor {
+  seconds: number;
+  nanoseconds: number;
+  /** Needed between pages, because the documents of one transaction share a timestamp. */
+  documentId?: string;
+}
 
 export interface PulledPage<Version> {
   /** Omits malformed documents. */

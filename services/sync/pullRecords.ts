@@ -2,10 +2,16 @@ import { mergeServerVersions, queueMergePhotoTasks, type VersionSet } from '@sal
 import { uniq } from 'es-toolkit/array';
 import { z } from 'zod';
 
-import { pullCursorSchema, type PullCursor, type PulledPage } from '../backend/logbookRemote';
+import type { PullCursor, PulledPage } from '../backend/logbookRemote';
 import { sendRequest, type SyncContext } from './syncContext';
 
-const checkpointSchema = z.object({ cursor: pullCursorSchema, unreadableValueCount: z.int() });
+/**
+ * Firestore assigns `syncedAt` when a request starts, so a document can commit after one with a
+ * later value. Each pull therefore starts this long before the last pulled document.
+ */
+const OVERLAP_SECONDS = 5;
+
+const checkpointSchema = z.object({ syncedAtSeconds: z.int(), unreadableValueCount: z.int() });
 
 interface PullSource<Version> {
   checkpointKey: string;
@@ -33,15 +39,22 @@ async function pullCollection<Version>(
   const checkpoint = await storage.readValue(source.checkpointKey, checkpointSchema);
   // After a trip is set aside as unreadable, a pull from the beginning restores it.
   const unreadableValueCount = repository.listUnreadableTripIds().length;
-  let cursor =
-    checkpoint?.unreadableValueCount === unreadableValueCount ? checkpoint.cursor : undefined;
+  const checkpointSeconds =
+    checkpoint?.unreadableValueCount === unreadableValueCount ? checkpoint.syncedAtSeconds : 0;
+  let cursor: PullCursor | undefined =
+    checkpointSeconds > 0
+      ? { seconds: checkpointSeconds - OVERLAP_SECONDS, nanoseconds: 0 }
+      : undefined;
 
   let page: PulledPage<Version>;
   do {
     page = await sendRequest(signal, () => source.pullPage(cursor));
     await mergePage(context, source, page.versions);
     cursor = page.cursor;
-    if (cursor) await storage.writeValue(source.checkpointKey, { cursor, unreadableValueCount });
+    if (cursor && cursor.seconds > checkpointSeconds) {
+      const syncedAtSeconds = cursor.seconds;
+      await storage.writeValue(source.checkpointKey, { syncedAtSeconds, unreadableValueCount });
+    }
   } while (page.hasNextPage);
 }
 

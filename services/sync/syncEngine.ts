@@ -26,6 +26,7 @@ interface SyncListeners {
 interface SyncEngine {
   /** Syncs records, research data and photos. Never rejects. */
   syncLogbook: () => Promise<void>;
+  /** Rejects unless the server then holds the trip and all of its catches, without a conflict. */
   syncTrip: (tripId: string) => Promise<void>;
   submitGuideLog: (tripId: string) => Promise<void>;
 }

@@ -15,7 +15,7 @@ import {
   type PulledPage,
 } from '@/services/backend/logbookRemote';
 
-type Collection<Version> = Map<string, { version: Version; cursor: PullCursor }>;
+type Collection<Version> = Map<string, { version: Version; cursor: Required<PullCursor> }>;
 
 interface Logbook {
   trips: TripVersion[];
@@ -35,10 +35,10 @@ function pullPage<Version>(
   pageSize: number,
   start?: PullCursor,
 ): PulledPage<Version> {
-  const isAfterStart = ({ seconds, documentId }: PullCursor) =>
+  const isAfterStart = ({ seconds, documentId }: Required<PullCursor>) =>
     !start ||
     seconds > start.seconds ||
-    (seconds === start.seconds && documentId > start.documentId);
+    (seconds === start.seconds && start.documentId !== undefined && documentId > start.documentId);
   const documents = sortBy(
     [...collection.values()].filter(({ cursor }) => isAfterStart(cursor)),
     [({ cursor }) => cursor.seconds, ({ cursor }) => cursor.documentId],
