@@ -53,6 +53,27 @@ describe('content store', () => {
     expect(release.checkedAt).toBe('2026-09-01T00:00:00.000Z');
   });
 
+  it('replaces a checkedAt in the future with the publication time', async () => {
+    await launchContent({ content: firstContent, now: '2027-09-01T00:00:00.000Z' });
+
+    const { release } = await launchContent({
+      network: 'offline',
+      now: '2026-09-01T00:00:00.000Z',
+    });
+
+    expect(release.checkedAt).toBe('2026-08-15T16:00:00.000Z');
+  });
+
+  it('retries a failed check after 5 s', async () => {
+    const { appStore, server } = await launchStores({ content: secondContent, network: 'offline' });
+    server.network = 'online';
+
+    await jest.advanceTimersByTimeAsync(5_000);
+
+    const { release } = appStore.getState().deviceGroup.stores.content.getState();
+    expect(release.newClosureIds).toEqual(['new']);
+  });
+
   it('downloads only the changed sections', async () => {
     const { requests } = await launchContent({ content: secondContent });
 

@@ -2,6 +2,7 @@ import {
   assembleContent,
   contentManifestSchema,
   contentSectionSchema,
+  DAY_MS,
   isoInstantSchema,
   type Content,
   type ContentManifest,
@@ -87,7 +88,11 @@ export function createContentRepository(
       storedSectionByHash = await storage.readValues(SECTION_KEY_PREFIX, contentSectionSchema);
       const storedRelease = await storage.readValue(RELEASE_KEY, storedReleaseSchema);
       if (!storedRelease || findMissingHashes(storedRelease.manifest).length > 0) return undefined;
-      return { ...storedRelease, content: assembleStoredContent(storedRelease.manifest) };
+      const { manifest } = storedRelease;
+      // A check made while the phone's clock was ahead would suppress the 7-day warning.
+      const isCheckedAtInFuture = Date.parse(storedRelease.checkedAt) > Date.now() + DAY_MS;
+      const checkedAt = isCheckedAtInFuture ? manifest.updatedAt : storedRelease.checkedAt;
+      return { ...storedRelease, checkedAt, content: assembleStoredContent(manifest) };
     },
 
     async updateRelease(currentRelease) {
