@@ -1,48 +1,33 @@
 import { writeFile } from 'node:fs/promises';
 
-import { researchRecordSchema, USER_COLLECTIONS, type ResearchRecord } from '@saltchuck/domain';
-import { sortBy } from 'es-toolkit/array';
+import { researchRecordSchema, USER_COLLECTIONS } from '@saltchuck/domain';
+import { filterAsync, sortBy } from 'es-toolkit/array';
 import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
-import { formatResearchCsv } from './formatResearchCsv';
-import { getDeletionRequestPath, getUserDocumentPath, getUserId } from './userPaths';
+import { fetchUserDocuments } from './fetchUserDocuments';
+import { formatCsv } from './formatCsv';
+import { getUserDocumentPath, getUserId } from './userPaths';
 
-const PAGE_SIZE = 200;
+const MAX_CONCURRENT_READS = 50;
 
-/** Leaves out a record whose catch, enhanced data or account the user has since deleted. */
-async function selectCurrentRecords(
-  firestore: Firestore,
-  page: QueryDocumentSnapshot[],
-): Promise<ResearchRecord[]> {
-  const fetchDocuments = (paths: string[]) =>
-    firestore.getAll(...paths.map((path) => firestore.doc(path)));
-  const [catches, deletionRequests] = await Promise.all([
-    fetchDocuments(
-      page.map(({ id, ref }) => getUserDocumentPath(getUserId(ref.path), 'catches', id)),
-    ),
-    fetchDocuments(page.map(({ ref }) => getDeletionRequestPath(getUserId(ref.path)))),
-  ]);
-
-  return page
-    .filter((_, index) => {
-      const catchRecord = catches[index]?.data();
-      return catchRecord?.enhanced && !catchRecord.deletedAt && !deletionRequests[index]?.exists;
-    })
-    .map((snapshot) => researchRecordSchema.parse(snapshot.data()));
+/** Returns false once the user has deleted the record's catch or its enhanced data. */
+async function hasEnhancedCatch({ id, ref }: QueryDocumentSnapshot): Promise<boolean> {
+  const catchPath = getUserDocumentPath(getUserId(ref.path), 'catches', id);
+  const catchRecord = (await ref.firestore.doc(catchPath).get()).data();
+  return catchRecord?.enhanced !== undefined && catchRecord.deletedAt === undefined;
 }
 
 /** Writes the shared records to a CSV file and returns their number. */
 export async function exportResearch(firestore: Firestore, outputPath: string): Promise<number> {
-  const query = firestore.collectionGroup(USER_COLLECTIONS.researchRecords).limit(PAGE_SIZE);
-  const records: ResearchRecord[] = [];
-
-  let page = await query.get();
-  while (!page.empty) {
-    records.push(...(await selectCurrentRecords(firestore, page.docs)));
-    page = await query.startAfter(page.docs.at(-1)).get();
-  }
+  const documents = await filterAsync(
+    await fetchUserDocuments(firestore, USER_COLLECTIONS.researchRecords),
+    hasEnhancedCatch,
+    { concurrency: MAX_CONCURRENT_READS },
+  );
+  const records = documents.map((document) => researchRecordSchema.parse(document.data()));
 
   // The query's order is that of the user ids, which the file must not reveal.
-  await writeFile(outputPath, formatResearchCsv(sortBy(records, ['date', 'participantId'])));
+  const sortedRecords = sortBy(records, ['date', 'participantId']);
+  await writeFile(outputPath, formatCsv(researchRecordSchema.keyof().options, sortedRecords));
   return records.length;
 }

@@ -6,6 +6,7 @@ import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 import { assignSurveys } from './assignSurveys';
 import { describeChanges } from './describeChanges';
 import { exportResearch } from './exportResearch';
+import { exportSurveys } from './exportSurveys';
 import { fetchPublishedContent } from './fetchPublishedContent';
 import { InputError } from './input/InputError';
 import { loadRelease, type Release } from './loadContent';
@@ -91,6 +92,16 @@ program
   .action(async (filePath: string, { project }: ProjectOptions) => {
     const recordCount = await exportResearch(connectFirestore(project), filePath);
     console.log(`Records written to ${filePath}: ${recordCount}.`);
+  });
+
+program
+  .command('export-surveys')
+  .description('export the submitted survey answers')
+  .argument('<file>', 'CSV file to write')
+  .addOption(createProjectOption().makeOptionMandatory())
+  .action(async (filePath: string, { project }: ProjectOptions) => {
+    const surveyCount = await exportSurveys(connectFirestore(project), filePath);
+    console.log(`Surveys written to ${filePath}: ${surveyCount}.`);
   });
 
 program.parseAsync().catch((error: unknown) => {

@@ -9,7 +9,7 @@ export const COLLECTIONS = {
   contentImages: 'contentImages',
 } as const;
 
-/** Names of the collections under `users/{userId}`. */
+/** Names of the collections under `users/{userId}` that their owner can read. */
 export const USER_COLLECTIONS = {
   trips: 'trips',
   catches: 'catches',
@@ -19,5 +19,8 @@ export const USER_COLLECTIONS = {
   reminders: 'reminders',
   researchRecords: 'researchRecords',
 } as const;
+
+/** Under `users/{userId}`, by assignment id: `{ assignmentId, trips, submittedAt }`. */
+export const SURVEY_ANSWERS_COLLECTION = 'surveyAnswers';
 
 export const CONTENT_MANIFEST_PATH = 'contentManifests/current';

@@ -1,5 +1,6 @@
 import {
   getSurveyState,
+  SURVEY_ANSWERS_COLLECTION,
   surveyAssignmentSchema,
   type SurveyAssignment,
   type SurveyTrip,
@@ -50,7 +51,7 @@ export const submitSurvey = defineUserCallable(
         submittedAt,
       };
       const answerReference = getUserReference(userId)
-        .collection('surveyAnswers')
+        .collection(SURVEY_ANSWERS_COLLECTION)
         .doc(assignmentId);
       transaction.set(answerReference, { assignmentId, trips, submittedAt });
       transaction.set(reference, completedAssignment);

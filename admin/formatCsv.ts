@@ -1,8 +1,5 @@
-import { researchRecordSchema, type ResearchRecord } from '@saltchuck/domain';
 import { snakeCase } from 'es-toolkit/string';
 import Papa from 'papaparse';
-
-const RECORD_FIELDS = researchRecordSchema.keyof().options;
 
 /**
  * Papa's `escapeFormulae` covers only the start of a cell. A spreadsheet set to another delimiter
@@ -14,8 +11,8 @@ function escapeFormulas(value: unknown): unknown {
   return typeof value === 'string' ? value.replace(FORMULA_START_PATTERN, "'") : value;
 }
 
-export function formatResearchCsv(records: ResearchRecord[]): string {
-  const header = RECORD_FIELDS.map((field) => snakeCase(field));
-  const rows = records.map((record) => RECORD_FIELDS.map((field) => escapeFormulas(record[field])));
+export function formatCsv<Row>(fields: readonly (keyof Row & string)[], records: Row[]): string {
+  const header = fields.map((field) => snakeCase(field));
+  const rows = records.map((record) => fields.map((field) => escapeFormulas(record[field])));
   return `${Papa.unparse([header, ...rows])}\r\n`;
 }

@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 
-import { formatResearchCsv } from './formatResearchCsv';
+import { formatCsv } from './formatCsv';
 
-describe('formatResearchCsv', () => {
+describe('formatCsv', () => {
   it.each([
     ['=1+1', "'=1+1"],
     [' @SUM(A1)', "' @SUM(A1)"],
@@ -10,7 +10,7 @@ describe('formatResearchCsv', () => {
     ['tag;=1+1', "tag;'=1+1"],
     ['AD-clip, "left"', 'AD-clip, "left"'],
   ])('writes the hatchery mark %j as %j', (hatcheryMark, expected) => {
-    const { data } = Papa.parse(formatResearchCsv([{ hatcheryMark }]), { header: true });
+    const { data } = Papa.parse(formatCsv(['hatcheryMark'], [{ hatcheryMark }]), { header: true });
 
     expect(data[0].hatchery_mark).toBe(expected);
   });
