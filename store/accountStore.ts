@@ -1,8 +1,12 @@
 import { userSchema, type CallableRequest, type User } from '@saltchuck/domain';
+import { isEqual } from 'es-toolkit/predicate';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 
-import type { RefreshStatus, StoreContext } from './storeContext';
+import { getFailureReason } from '@/services/backend/backendError';
+import { createRetryingTask } from '@/services/sync/retryingTask';
+
+import type { StoreContext } from './storeContext';
 
 const ACCOUNT_KEY = 'account';
 
@@ -16,7 +20,6 @@ type StoredAccount = z.infer<typeof storedAccountSchema>;
 export interface AccountState extends StoredAccount {
   /** True when Firebase no longer has this user: nothing syncs until they sign in again. */
   isSignInRequired: boolean;
-  refreshStatus: RefreshStatus;
   load: () => Promise<void>;
   refresh: () => Promise<void>;
   hasUnsyncedChanges: () => boolean;
@@ -39,18 +42,30 @@ export function createAccountStore(
       set(account);
     }
 
+    async function fetchUser(): Promise<User> {
+      try {
+        return await backend.callFunction('getAccount', {});
+      } catch (error) {
+        // An erased account has no ID token, so `getAccount` cannot report `accountDeleted`.
+        if (getFailureReason(error) === 'unauthenticated') {
+          await backend.callFunction('checkAccountDeletion', { userId: initialUser.id });
+        }
+        throw error;
+      }
+    }
+
     async function syncAccount(): Promise<void> {
       const initialChangeCount = changeCount;
-      const { user, isOptInPending } = get();
-      const serverUser = await backend.callFunction('getAccount', {});
+      const serverUser = await fetchUser();
       if (changeCount !== initialChangeCount) return;
 
+      const { user, isOptInPending } = get();
       if (isOptInPending) {
         const { enhancedOptIn } = user;
         await backend.setEnhancedOptIn(user.id, enhancedOptIn);
         if (changeCount !== initialChangeCount) return;
         await saveAccount({ user: { ...serverUser, enhancedOptIn }, isOptInPending: false });
-      } else if (JSON.stringify(serverUser) !== JSON.stringify(user)) {
+      } else if (!isEqual(serverUser, user)) {
         await saveAccount({ user: serverUser, isOptInPending });
       }
     }
@@ -59,7 +74,6 @@ export function createAccountStore(
       user: initialUser,
       isOptInPending: false,
       isSignInRequired: false,
-      refreshStatus: 'idle',
 
       async load() {
         const account = await storage.readValue(ACCOUNT_KEY, storedAccountSchema);
@@ -70,16 +84,7 @@ export function createAccountStore(
         signal.addEventListener('abort', unsubscribe);
       },
 
-      async refresh() {
-        set({ refreshStatus: 'refreshing' });
-        try {
-          await syncAccount();
-          set({ refreshStatus: 'idle' });
-        } catch {
-          set({ refreshStatus: 'failed' });
-        }
-      },
-
+      refresh: createRetryingTask(syncAccount, signal),
       hasUnsyncedChanges: () => get().isOptInPending,
 
       async setEnhancedOptIn(enhancedOptIn) {

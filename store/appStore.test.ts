@@ -3,6 +3,7 @@ import { buildUser } from '@saltchuck/domain/testing';
 import { Directory, Paths } from 'expo-file-system';
 
 import { BackendError } from '@/services/backend/backendError';
+import { documentFileStore } from '@/services/device/fileStore';
 import { launchStores } from '@/tests/support/launchStores';
 
 const user = buildUser();
@@ -40,11 +41,49 @@ describe('launch', () => {
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
   });
 
+  it('erases the phone of a deleted account that no longer has an ID token', async () => {
+    await launchStores({
+      user,
+      handlers: {
+        getAccount: createRefusingHandler('unauthenticated'),
+        checkAccountDeletion: createRefusingHandler('accountDeleted'),
+      },
+    });
+
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
+
   it('stays signed in when the server reports unauthenticated', async () => {
     const { appStore } = await launchStores({
       user,
-      handlers: { getAccount: createRefusingHandler('unauthenticated') },
+      handlers: {
+        getAccount: createRefusingHandler('unauthenticated'),
+        checkAccountDeletion: () => ({}),
+      },
     });
+
+    expect(getAccount(appStore).user.id).toBe('user-1');
+  });
+
+  it('restores the session when the image directory is unreadable', async () => {
+    jest.spyOn(documentFileStore, 'listFiles').mockRejectedValueOnce(new Error('EIO'));
+
+    const { appStore } = await launchStores({ user });
+
+    expect(getAccount(appStore).user.id).toBe('user-1');
+  });
+});
+
+describe('signIn', () => {
+  it('resolves when only the preferences cannot be stored', async () => {
+    const { appStore, server } = await launchStores();
+    server.user = user;
+    const setItem = jest.mocked(AsyncStorage.setItem);
+    setItem
+      .mockImplementationOnce(setItem.getMockImplementation())
+      .mockRejectedValueOnce(new Error('SQLITE_FULL'));
+
+    await appStore.getState().signIn({ email: user.email, code: '123456' });
 
     expect(getAccount(appStore).user.id).toBe('user-1');
   });
@@ -69,6 +108,16 @@ describe('signOut', () => {
 
     expect(await listUserKeys()).toContain('users/user-1/account');
   });
+
+  it('signs out of Firebase when the data cannot be removed', async () => {
+    const { appStore, services } = await launchStores({ user });
+    const signOut = jest.spyOn(services.backend, 'signOut');
+    jest.spyOn(documentFileStore, 'deleteDirectory').mockRejectedValueOnce(new Error('EIO'));
+
+    await expect(appStore.getState().signOut()).rejects.toThrow('EIO');
+
+    expect(signOut).toHaveBeenCalled();
+  });
 });
 
 describe('deleteAccount', () => {
@@ -88,6 +137,17 @@ describe('deleteAccount', () => {
 
     expect(await AsyncStorage.getAllKeys()).toContain('device/session');
   });
+
+  it('completes a failed erasure at the next refresh, also offline', async () => {
+    const { appStore, server } = await launchStores({ user });
+    jest.mocked(AsyncStorage.multiRemove).mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    await expect(appStore.getState().deleteAccount()).rejects.toThrow('SQLITE_FULL');
+    server.network = 'offline';
+
+    await appStore.getState().refreshStores();
+
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
 });
 
 describe('setEnhancedOptIn', () => {
@@ -97,6 +157,18 @@ describe('setEnhancedOptIn', () => {
     await getAccount(appStore).setEnhancedOptIn(false);
 
     const { server } = await launchStores({ user: participant });
+
+    expect(server.user.enhancedOptIn).toBe(false);
+  });
+
+  it('retries a failed withdrawal after 5 s', async () => {
+    const participant = buildUser({ enhancedOptIn: true });
+    const { appStore, server } = await launchStores({ user: participant, network: 'offline' });
+    await getAccount(appStore).setEnhancedOptIn(false);
+    await jest.advanceTimersByTimeAsync(0);
+    server.network = 'online';
+
+    await jest.advanceTimersByTimeAsync(5_000);
 
     expect(server.user.enhancedOptIn).toBe(false);
   });

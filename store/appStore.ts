@@ -1,4 +1,5 @@
 import { userSchema, type CallableRequest, type User } from '@saltchuck/domain';
+import { noop } from 'es-toolkit/function';
 import { createStore, type StoreApi } from 'zustand';
 
 import { createAccountBackend } from '@/services/backend/accountBackend';
@@ -38,7 +39,7 @@ export async function loadAppStore(services: Services): Promise<StoreApi<AppStat
 
   function openUserGroup(user: User): Promise<StoreGroup<UserStates>> {
     return openStoreGroup(`users/${user.id}`, services, (context) => {
-      const onAccountDeleted = (): void => void eraseLocalData();
+      const onAccountDeleted = (): void => void eraseLocalData().catch(noop);
       const accountBackend = createAccountBackend(backend, {
         signal: context.signal,
         onAccountDeleted,
@@ -54,30 +55,37 @@ export async function loadAppStore(services: Services): Promise<StoreApi<AppStat
     await deviceGroup.scope.storage.removeValues([SESSION_KEY]);
     store.setState({ userGroup: undefined });
     await userGroup.close();
+    await backend.signOut();
     if (!(await userGroup.hasLocalOnlyData())) await userGroup.scope.erase();
   }
 
-  // The session is erased after the account's data, so that an interrupted erasure runs again.
+  /** Stays true after a failed erasure, which the next refresh then repeats. */
+  let isErasurePending = false;
+
+  // The session is erased last, so that the next launch detects the deletion again.
   const eraseLocalData = deduplicateCalls(async () => {
     const { deviceGroup, userGroup } = store.getState();
-    for (const group of [userGroup, deviceGroup]) {
-      await group?.close();
-      await group?.scope.erase();
-    }
+    isErasurePending = true;
+    await Promise.all([userGroup?.close(), deviceGroup.close()]);
+    await userGroup?.scope.erase();
     await backend.signOut();
+    await deviceGroup.scope.erase();
     store.setState({ deviceGroup: await openDeviceGroup(), userGroup: undefined, isErased: true });
+    isErasurePending = false;
   });
 
   async function refreshStores(): Promise<void> {
     const { deviceGroup, userGroup, isErased } = store.getState();
-    if (!isErased) await Promise.all([deviceGroup.refresh(), userGroup?.refresh()]);
+    if (isErasurePending) await eraseLocalData().catch(noop);
+    else if (!isErased) await Promise.all([deviceGroup.refresh(), userGroup?.refresh()]);
   }
 
   async function dismissWelcome(): Promise<void> {
     store.setState({ isErased: false });
     void refreshStores();
     const { updatePreferences } = store.getState().deviceGroup.stores.preferences.getState();
-    await updatePreferences({ hasDismissedWelcome: true });
+    // A failed write only shows Welcome again, so it must not fail a sign-in.
+    await updatePreferences({ hasDismissedWelcome: true }).catch(noop);
   }
 
   const deviceGroup = await openDeviceGroup();

@@ -123,6 +123,17 @@ describe('research sharing', () => {
     ]);
   });
 
+  it('shares a catch again after its trip is edited', async () => {
+    await seedLogbook([buildTrip()], [buildCatch({ enhanced })]);
+    await launchParticipant({ now: '2026-08-15T17:00:00.000Z' });
+    const { getLogbook } = await launchParticipant({ now: '2026-08-15T18:00:00.000Z' });
+
+    await getLogbook().saveTrip(buildTrip({ areaId: '18' }));
+    await getLogbook().refresh();
+
+    expect(getLogbook().catches[0].enhanced.sharedAt).toBe('2026-08-15T18:00:00.000Z');
+  });
+
   it('syncs a queued catch without sharing it after a withdrawal', async () => {
     const { getLogbook, getAccount, reconnectNetwork } = await launchParticipant({
       network: 'offline',

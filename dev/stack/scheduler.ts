@@ -3,7 +3,10 @@ import { MINUTE_MS } from '@saltchuck/domain';
 import { FUNCTIONS_URL } from '../stackConfig';
 
 type ScheduledFunctionName =
-  'advanceSurveyStates' | 'eraseDeletedAccounts' | 'deleteExpiredDocuments';
+  | 'advanceSurveyStates'
+  | 'eraseDeletedAccounts'
+  | 'deleteExpiredDocuments'
+  | 'deleteOrphanedResearchRecords';
 
 /** Resolves when the run has finished. `-0` is the emulator's suffix for a scheduled trigger. */
 export async function runScheduledFunction(name: ScheduledFunctionName): Promise<void> {

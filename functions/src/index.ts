@@ -1,3 +1,4 @@
+export { checkAccountDeletion } from './account/checkAccountDeletion';
 export { eraseDeletedAccounts } from './account/eraseDeletedAccounts';
 export { getAccount } from './account/getAccount';
 export { requestAccountDeletion } from './account/requestAccountDeletion';
@@ -9,6 +10,7 @@ export { verifyGuideCertificate } from './guide/verifyGuideCertificate';
 export { linkLicence } from './licence/linkLicence';
 export { refreshLicence } from './licence/refreshLicence';
 export { unlinkLicence } from './licence/unlinkLicence';
+export { deleteOrphanedResearchRecords } from './research/deleteOrphanedResearchRecords';
 export { shareResearchRecord } from './research/shareResearchRecord';
 export { requestSignInCode } from './signIn/requestSignInCode';
 export { verifySignInCode } from './signIn/verifySignInCode';

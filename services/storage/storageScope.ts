@@ -34,8 +34,8 @@ export function openStorageScope(scopeName: string, fileStore: FileStore): Stora
     close: gate.close,
     async erase() {
       await gate.close();
-      await eraseValueStorage(AsyncStorage, scopeName);
       await fileStore.deleteDirectory(scopeName);
+      await eraseValueStorage(AsyncStorage, scopeName);
     },
   };
 }

@@ -1,4 +1,4 @@
-import { callables, USER_COLLECTIONS } from '@saltchuck/domain';
+import { callables, SURVEY_ANSWERS_COLLECTION, USER_COLLECTIONS } from '@saltchuck/domain';
 
 import {
   adminAuth,
@@ -10,6 +10,7 @@ import { createLicence, injectTimeout, resetFaults } from '../../dev/servers/cli
 import { runScheduledFunction } from '../../dev/stack/scheduler';
 import { getRateLimitReference, getSignInCodeReference } from './hashedDocuments';
 import {
+  callFunction,
   createCaller,
   createSession,
   findDocumentsContaining,
@@ -18,7 +19,13 @@ import {
   waitUntil,
 } from './support';
 
-const PUBLIC_CALLABLES = ['requestSignInCode', 'verifySignInCode', 'getContent', 'getWeather'];
+const PUBLIC_CALLABLES = [
+  'requestSignInCode',
+  'verifySignInCode',
+  'getContent',
+  'getWeather',
+  'checkAccountDeletion',
+];
 
 let session;
 let user;
@@ -84,6 +91,21 @@ describe('requestAccountDeletion', () => {
   });
 });
 
+describe('checkAccountDeletion', () => {
+  it('succeeds for an account without a request', async () => {
+    expect(await callFunction('checkAccountDeletion', { userId: user.id })).toEqual({});
+  });
+
+  it('refuses with accountDeleted after the erasure, without an ID token', async () => {
+    await session.callFunction('requestAccountDeletion');
+    await runScheduledFunction('eraseDeletedAccounts');
+
+    await expect(callFunction('checkAccountDeletion', { userId: user.id })).rejects.toMatchObject({
+      reason: 'accountDeleted',
+    });
+  });
+});
+
 describe('eraseDeletedAccounts', () => {
   it('leaves nothing of the user in any collection but the request record', async () => {
     const identifiers = [
@@ -102,7 +124,7 @@ describe('eraseDeletedAccounts', () => {
     expect(new Set(pathsBeforeErasure.map((path) => path.split('/').at(-2)))).toEqual(
       new Set([
         ...Object.values(USER_COLLECTIONS),
-        'surveyAnswers',
+        SURVEY_ANSWERS_COLLECTION,
         'users',
         'certificateBindings',
         'rateLimits',

@@ -1,6 +1,8 @@
 import { buildCatch, buildTrip } from '@saltchuck/domain/testing';
+import { FieldValue } from 'firebase-admin/firestore';
 
 import { writeUserDocuments } from '../../dev/seed';
+import { runScheduledFunction } from '../../dev/stack/scheduler';
 import { createSession } from './support';
 
 const CATCH = buildCatch({
@@ -12,20 +14,20 @@ const CATCH = buildCatch({
   enhanced: { adiposeClipped: 'yes', gear: 'troll', scaleSample: false },
 });
 
+let session;
+beforeEach(async () => {
+  session = await createSession();
+  await session.userReference.update({ enhancedOptIn: true });
+  const trip = buildTrip({ userId: session.user.id, subareaId: '17-12', syncState: undefined });
+  await writeUserDocuments(session.user.id, { trips: [trip], catches: [CATCH] });
+});
+
+const shareRecord = () => session.callFunction('shareResearchRecord', { catchId: CATCH.id });
+const readCatch = () => session.readDocument('catches', CATCH.id);
+const updateCatch = (fields) =>
+  session.userReference.collection('catches').doc(CATCH.id).update(fields);
+
 describe('shareResearchRecord', () => {
-  let session;
-  beforeEach(async () => {
-    session = await createSession();
-    await session.userReference.update({ enhancedOptIn: true });
-    const trip = buildTrip({ userId: session.user.id, subareaId: '17-12', syncState: undefined });
-    await writeUserDocuments(session.user.id, { trips: [trip], catches: [CATCH] });
-  });
-
-  const shareRecord = () => session.callFunction('shareResearchRecord', { catchId: CATCH.id });
-  const readCatch = () => session.readDocument('catches', CATCH.id);
-  const updateCatch = (fields) =>
-    session.userReference.collection('catches').doc(CATCH.id).update(fields);
-
   it('writes a record without pin, time, notes, photo or identity', async () => {
     const { sharedAt } = await shareRecord();
 
@@ -67,6 +69,20 @@ describe('shareResearchRecord', () => {
     expect(await session.readCollection('researchRecords')).toMatchObject([{ lengthCm: 75 }]);
   });
 
+  it("updates the record after a trip edit, with sharedAt no earlier than the trip's updatedAt", async () => {
+    await shareRecord();
+    await session.userReference
+      .collection('trips')
+      .doc(CATCH.tripId)
+      .update({ date: '2026-08-14', updatedAt: '2100-01-01T00:00:00.000Z' });
+
+    await shareRecord();
+
+    expect(await session.readCollection('researchRecords')).toMatchObject([
+      { date: '2026-08-14', sharedAt: '2100-01-01T00:00:00.000Z' },
+    ]);
+  });
+
   it('refuses after the opt-in is withdrawn', async () => {
     await session.userReference.update({ enhancedOptIn: false });
 
@@ -81,5 +97,23 @@ describe('shareResearchRecord', () => {
 
     await expect(shareRecord()).rejects.toMatchObject({ reason });
     expect(await session.readCollection('researchRecords')).toEqual([]);
+  });
+});
+
+describe('deleteOrphanedResearchRecords', () => {
+  beforeEach(shareRecord);
+
+  it('deletes the record of a catch that no longer has enhanced data', async () => {
+    await updateCatch({ enhanced: FieldValue.delete() });
+
+    await runScheduledFunction('deleteOrphanedResearchRecords');
+
+    expect(await session.readCollection('researchRecords')).toEqual([]);
+  });
+
+  it('keeps the record of an unchanged catch', async () => {
+    await runScheduledFunction('deleteOrphanedResearchRecords');
+
+    expect(await session.readCollection('researchRecords')).toHaveLength(1);
   });
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { createUniqueEmail } from '../../dev/seed';
+import { adminAuth, createUniqueEmail } from '../../dev/seed';
 import { getLatestSignInCode } from '../../dev/servers/client';
 import { FUNCTION_PARAMETERS } from '../../dev/stack/functionParameters';
 import { runScheduledFunction } from '../../dev/stack/scheduler';
@@ -78,6 +78,14 @@ describe('requestSignInCode', () => {
 });
 
 describe('verifySignInCode', () => {
+  it('does not sign in to an Auth user whose address is unverified', async () => {
+    const { uid } = await adminAuth.createUser({ email, emailVerified: false });
+
+    const { user } = await signInByMail(email);
+
+    expect(user.id).not.toBe(uid);
+  });
+
   it('creates an angler and returns a custom token that signs in', async () => {
     const { customToken, user } = await signInByMail(email);
 

@@ -32,6 +32,7 @@ export const callables = {
     }),
   },
   getWeather: { request: positionSchema, response: weatherSchema },
+  checkAccountDeletion: { request: z.object({ userId: documentIdSchema }), response: emptySchema },
   getAccount: { request: emptySchema, response: userSchema },
   linkLicence: { request: licenceDetailsSchema, response: licenceSchema },
   refreshLicence: { request: z.object({ licenceId: documentIdSchema }), response: licenceSchema },

@@ -1,8 +1,10 @@
+import type { UserRecord } from 'firebase-admin/auth';
+
 import { auth } from '../common/firebase';
 
-export async function findAuthUserId(email: string): Promise<string | undefined> {
+export async function findAuthUser(email: string): Promise<UserRecord | undefined> {
   const { users } = await auth.getUsers([{ email }]);
-  return users[0]?.uid;
+  return users[0];
 }
 
 /** Succeeds when the Auth user is already deleted. */

@@ -8,10 +8,10 @@ import { hashKey } from '../common/parameters';
 import { resetRateLimit } from '../common/rateLimit';
 import { deleteCertificateBindings } from '../guide/certificateBindings';
 import { deleteSignInCode } from '../signIn/signInCodes';
-import { deleteAuthUser, findAuthUserId } from './authUsers';
+import { deleteAuthUser, findAuthUser } from './authUsers';
 
 async function deleteSignInDocuments(email: string): Promise<void> {
-  const belongsToNewAccount = (await findAuthUserId(email)) !== undefined;
+  const belongsToNewAccount = (await findAuthUser(email)) !== undefined;
   if (belongsToNewAccount) return;
   await deleteSignInCode(email);
   await resetRateLimit('signInByEmail', email);

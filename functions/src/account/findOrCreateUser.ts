@@ -3,15 +3,16 @@ import { userSchema, type User } from '@saltchuck/domain';
 import { deletionRequests, getUserReference } from '../common/collections';
 import { auth } from '../common/firebase';
 import { runUserTransaction } from '../common/users';
-import { deleteAuthUser, findAuthUserId } from './authUsers';
+import { deleteAuthUser, findAuthUser } from './authUsers';
 
 async function findOrCreateAuthUserId(email: string): Promise<string> {
-  const existingUserId = await findAuthUserId(email);
-  if (existingUserId !== undefined) {
-    const deletionRequest = await deletionRequests.doc(existingUserId).get();
-    if (!deletionRequest.exists) return existingUserId;
-    // Releases the address for a new user id. The old id's documents still await erasure.
-    await deleteAuthUser(existingUserId);
+  const authUser = await findAuthUser(email);
+  if (authUser) {
+    const deletionRequest = await deletionRequests.doc(authUser.uid).get();
+    // An unverified address was set through the Auth API, by someone who may not own it.
+    if (authUser.emailVerified && !deletionRequest.exists) return authUser.uid;
+    // Releases the address for a new user id, and leaves the old id's documents unchanged.
+    await deleteAuthUser(authUser.uid);
   }
   const { uid } = await auth.createUser({ email, emailVerified: true });
   return uid;

@@ -59,7 +59,7 @@ export const shareResearchRecord = defineUserCallable(
       const trip = await readTrip(transaction, userId, catchRecord.tripId);
       const storedRecord = (await transaction.get(recordReference)).data();
 
-      const updatedAtMs = Date.parse(catchRecord.updatedAt);
+      const updatedAtMs = Math.max(Date.parse(catchRecord.updatedAt), Date.parse(trip.updatedAt));
       const lastSharedAt = catchRecord.enhanced?.sharedAt;
       const isUpToDate =
         lastSharedAt !== undefined &&
