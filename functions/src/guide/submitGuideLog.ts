@@ -1,9 +1,4 @@
-import {
-  getFisheryDate,
-  isTripUnderWay,
-  type IsoInstant,
-  type TripDocument,
-} from '@saltchuck/domain';
+import { findSubmitBlocker, getFisheryDate, type IsoInstant } from '@saltchuck/domain';
 import { isEqual } from 'es-toolkit/predicate';
 import type { Transaction } from 'firebase-admin/firestore';
 
@@ -20,13 +15,6 @@ type Submission =
   | { status: 'submitted'; submittedAt: IsoInstant }
   | { status: 'pending'; report: GuideReport; preparedAt: IsoInstant };
 
-function findValidationError(trip: TripDocument, now: Date): string | undefined {
-  if (!trip.guided) return 'guided is false';
-  if (trip.clientLicenceNumbers.length === 0) return 'clientLicenceNumbers is empty';
-  if (isTripUnderWay(trip, getFisheryDate(now))) return 'date is today and endTime is absent';
-  return undefined;
-}
-
 async function readSubmission(
   transaction: Transaction,
   userId: string,
@@ -39,9 +27,10 @@ async function readSubmission(
   const trip = await readTrip(transaction, userId, tripId);
   if (trip.submittedAt !== undefined) return { status: 'submitted', submittedAt: trip.submittedAt };
 
-  const validationError = findValidationError(trip, new Date());
-  if (validationError)
-    throw createRefusal('tripNotSubmittable', `Trip ${tripId}: ${validationError}`);
+  const blocker = trip.guided
+    ? findSubmitBlocker({ ...trip, syncState: 'synced' }, getFisheryDate(new Date()))
+    : 'tripNotGuided';
+  if (blocker) throw createRefusal('tripNotSubmittable', `Trip ${tripId} has blocker "${blocker}"`);
 
   const catches = await readTripCatches(transaction, userId, tripId);
   const report = buildGuideReport(guideCertNumber, trip, catches);
