@@ -62,6 +62,17 @@ describe('evaluateCatch', () => {
     expect(getNotices({ rows: [], [key]: { deletedAt: DELETED_AT } })).toEqual([]);
   });
 
+  it('treats a null deletedAt, pin and length as absent', () => {
+    const notices = getNotices({
+      rows: [{ minSizeCm: 62 }],
+      closures: [{ polygon: POLYGON }],
+      trip: { deletedAt: null },
+      candidate: { deletedAt: null, lat: null, lon: null, lengthCm: null },
+    });
+
+    expect(notices).toMatchObject([{ type: 'partialClosure' }]);
+  });
+
   it('throws when trips lacks the trip of the candidate', () => {
     expect(() => getNotices({ candidate: { tripId: 'unknown' } })).toThrow('tripId "unknown"');
   });

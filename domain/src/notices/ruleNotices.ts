@@ -34,7 +34,7 @@ export function checkMinSize(
     (rule) => ('terms' in rule ? rule.terms.minSizeCm : undefined),
     Math.max,
   );
-  if (!strictest || lengthCm === undefined || lengthCm >= strictest.limit) return undefined;
+  if (!strictest || !lengthCm || lengthCm >= strictest.limit) return undefined;
   const { limit: minSizeCm, subareaIds } = strictest;
   return { type: 'undersize', severity: 'warning', lengthCm, minSizeCm, subareaIds };
 }
@@ -46,7 +46,7 @@ export function checkMaxSize(
   const strictest = findStrictestLimit(subareaRules, (rule) =>
     'terms' in rule ? rule.terms.maxSizeCm : undefined,
   );
-  if (!strictest || lengthCm === undefined || lengthCm <= strictest.limit) return undefined;
+  if (!strictest || !lengthCm || lengthCm <= strictest.limit) return undefined;
   const { limit: maxSizeCm, subareaIds } = strictest;
   return { type: 'oversize', severity: 'warning', lengthCm, maxSizeCm, subareaIds };
 }
