@@ -18,7 +18,7 @@ beforeEach(() => {
   printToFileAsync.mockImplementation(async () => {
     cacheFile.create({ overwrite: true });
     cacheFile.write('%PDF');
-    return { uri: cacheFile.uri };
+    return { uri: cacheFile.uri, base64: btoa('%PDF') };
   });
 });
 
