@@ -89,7 +89,7 @@ export function useCatchForm(initialDraft: CatchDraft, isRestored: boolean): Cat
   const hasUnsavedChanges =
     isRestored ||
     photoPicker.status === 'pending' ||
-    !isEqual({ ...draft, fix: null }, initialDraft);
+    !isEqual({ ...draft, fix: initialDraft.fix }, initialDraft);
   useDraftPersistence(draft, hasUnsavedChanges && !isFinished);
 
   // The first precise fix is kept, because the boat moves on while the form is filled in.

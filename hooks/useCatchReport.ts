@@ -15,7 +15,7 @@ interface FilteredReport {
   setFilters: (filters: ReportFilters) => void;
 }
 
-/** Starts with the latest season that has a trip. */
+/** Until a filter is chosen, follows the latest season, which a restore delivers last. */
 export function useCatchReport(): FilteredReport {
   const trips = useUserStore('logbook', (state) => state.trips);
   const catchesByTripId = useUserStore('logbook', (state) => state.catchesByTripId);
@@ -24,10 +24,11 @@ export function useCatchReport(): FilteredReport {
     () => listReportFilterOptions({ trips, catchesByTripId }),
     [trips, catchesByTripId],
   );
-  const [filters, setFilters] = useState<ReportFilters>({ season: filterOptions.season[0] });
+  const [filters, setFilters] = useState<ReportFilters>();
+  const [latestSeason] = filterOptions.season;
   const report = useMemo(
-    () => computeCatchReport({ trips, catchesByTripId }, filters),
-    [trips, catchesByTripId, filters],
+    () => computeCatchReport({ trips, catchesByTripId }, filters ?? { season: latestSeason }),
+    [trips, catchesByTripId, filters, latestSeason],
   );
   return { report, filterOptions, setFilters };
 }

@@ -4,12 +4,14 @@ import {
   findSpecies,
   getFisheryDate,
   isTripUnderWay,
+  recordFix,
 } from '@saltchuck/domain';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 
 import { SavedTripScreen } from '@/components/logbook/SavedTripScreen';
 import { useOptionalContent } from '@/hooks/useContent';
+import { usePositionFix } from '@/hooks/usePosition';
 import { useUserStore } from '@/hooks/useStores';
 
 import { CatchEditor } from './CatchEditor';
@@ -22,6 +24,7 @@ interface NewCatchScreenProps {
 
 export function NewCatchScreen({ tripId, speciesId }: NewCatchScreenProps): ReactElement {
   const content = useOptionalContent();
+  const fix = usePositionFix();
   const trips = useUserStore('logbook', (state) => state.trips);
   const catches = useUserStore('logbook', (state) => state.catches);
   const restoredDrafts = useUserStore('catchDrafts', (state) => state.restoredDrafts);
@@ -37,6 +40,7 @@ export function NewCatchScreen({ tripId, speciesId }: NewCatchScreenProps): Reac
       createId: randomUUID,
       speciesId: content && findSpecies(content, speciesId ?? '')?.id,
       gear: catches.find(({ enhanced }) => enhanced)?.enhanced?.gear,
+      fix: content && fix && recordFix(content, fix, now),
     });
     return {
       trip: targetTrip,

@@ -1,13 +1,15 @@
 import { convertCatchToDraft } from '@saltchuck/domain';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SubmittedRecordScreen } from '@/components/logbook/SubmittedRecordScreen';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { useOptionalContent } from '@/hooks/useContent';
+import { useFirstDefined } from '@/hooks/useFirstDefined';
 import { useUserStore } from '@/hooks/useStores';
 import { useTrip } from '@/hooks/useTrip';
 import { describeCatch } from '@/locales/describeRecords';
+import { formatTripName } from '@/locales/formatLogbook';
 
 import { CatchEditor } from './CatchEditor';
 
@@ -16,13 +18,14 @@ export function SavedCatchScreen({ catchId }: { catchId: string }): ReactElement
   const { t } = useTranslation();
   const content = useOptionalContent();
   const hasCatchId = ({ id }: { id: string }): boolean => id === catchId;
+  const restoredDraft = useUserStore('catchDrafts', (state) =>
+    state.restoredDrafts.find(hasCatchId),
+  );
   const storedCatch = useUserStore('logbook', (state) => state.catches.find(hasCatchId));
-  // Read once, so that the editor stays mounted until it closes after a save or a deletion.
-  const [{ draft, catchRecord, trip }] = useState({
-    draft: useUserStore('catchDrafts', (state) => state.restoredDrafts.find(hasCatchId)),
-    catchRecord: storedCatch,
-    trip: useTrip(storedCatch?.tripId),
-  });
+  // Later changes are ignored, so that the editor stays until it closes after a save or a deletion.
+  const draft = useFirstDefined(restoredDraft);
+  const catchRecord = useFirstDefined(storedCatch);
+  const trip = useFirstDefined(useTrip(storedCatch?.tripId));
 
   if (draft) return <CatchEditor isRestored initialDraft={draft} />;
   if (!catchRecord || !trip) return <NotFoundScreen />;
@@ -30,6 +33,7 @@ export function SavedCatchScreen({ catchId }: { catchId: string }): ReactElement
     return (
       <SubmittedRecordScreen
         title={t('catchEditor.detailsTitle')}
+        subtitle={formatTripName(content, trip)}
         description={describeCatch(content, catchRecord)}
       />
     );

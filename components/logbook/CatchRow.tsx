@@ -2,7 +2,7 @@ import { getCatchOrigin, type Catch } from '@saltchuck/domain';
 import { compact } from 'es-toolkit/array';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SpeciesImage } from '@/components/content/SpeciesImage';
 import { Column, Row } from '@/components/ui/Layout';
@@ -14,6 +14,9 @@ import { useOptionalContent } from '@/hooks/useContent';
 import { formatTime } from '@/locales/formatDates';
 import { joinDetails, preventLineBreaks } from '@/locales/formatLogbook';
 import { formatSpeciesName } from '@/locales/formatNames';
+
+/** With less width than this for the text, the pill moves below it. */
+const MIN_TEXT_WIDTH = 132;
 
 export const CATCH_PICTURE_WIDTH = 74;
 /** The left margin of a divider between catch rows. */
@@ -34,6 +37,7 @@ interface CatchRowProps {
 export function CatchRow({ catchRecord, picture, onPress }: CatchRowProps): ReactElement {
   const { t } = useTranslation();
   const content = useOptionalContent();
+  const { fontScale } = useWindowDimensions();
   const { speciesId, disposition, count, lengthCm, weightKg, time } = catchRecord;
   const origin = getCatchOrigin(catchRecord);
   const details = compact([
@@ -47,7 +51,7 @@ export function CatchRow({ catchRecord, picture, onPress }: CatchRowProps): Reac
     <Row gap="md" style={styles.row}>
       {picture ?? <SpeciesImage speciesId={speciesId} width={CATCH_PICTURE_WIDTH} />}
       <Row fill wrap gap="xs">
-        <Column gap="xxs" style={styles.texts}>
+        <Column gap="xxs" style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <Text variant="strong">{formatSpeciesName(content, speciesId)}</Text>
           <Text variant="footnote">{joinDetails(details.map(preventLineBreaks))}</Text>
         </Column>

@@ -1,9 +1,10 @@
 import { getTripFormValues } from '@saltchuck/domain';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { useOptionalContent } from '@/hooks/useContent';
+import { useFirstDefined } from '@/hooks/useFirstDefined';
 import { useTrip } from '@/hooks/useTrip';
 import { describeTrip } from '@/locales/describeRecords';
 
@@ -13,8 +14,8 @@ import { TripEditor } from './TripEditor';
 export function SavedTripScreen({ tripId }: { tripId: string }): ReactElement {
   const { t } = useTranslation();
   const content = useOptionalContent();
-  // Read once, so that the editor stays mounted until it closes after a deletion.
-  const [trip] = useState(useTrip(tripId));
+  // A restore can deliver the trip later. After a deletion, the editor stays until it closes.
+  const trip = useFirstDefined(useTrip(tripId));
 
   if (!trip) return <NotFoundScreen />;
   if (trip.guideStatus === 'submitted') {

@@ -11,17 +11,19 @@ import { RecordFields } from './RecordFields';
 
 interface SubmittedRecordScreenProps {
   title: string;
+  subtitle?: string;
   description: RecordDescription;
 }
 
 /** The read-only view of a submitted trip or one of its catches. */
 export function SubmittedRecordScreen({
   title,
+  subtitle,
   description,
 }: SubmittedRecordScreenProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen header={<StackHeader title={title} />}>
+    <Screen header={<StackHeader title={title} subtitle={subtitle} />}>
       <Notice
         tone="primary"
         icon="lock-check-outline"

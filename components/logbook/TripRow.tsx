@@ -1,7 +1,7 @@
 import { isTripUnderWay, sumCatches, type IsoDate, type Trip } from '@saltchuck/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { IconLabel } from '@/components/ui/IconLabel';
@@ -16,6 +16,9 @@ import { useTripCatches } from '@/hooks/useTrip';
 import { formatDate, formatTime } from '@/locales/formatDates';
 import { formatCatchTotals, joinDetails } from '@/locales/formatLogbook';
 import { formatLocationName } from '@/locales/formatNames';
+
+/** With less width than this for the text, the sync state moves below it. */
+const MIN_TEXT_WIDTH = 140;
 
 const SYNC_STATE_STYLES = {
   local: { icon: 'cloud-upload-outline', color: 'warning' },
@@ -47,6 +50,7 @@ export function TripRow({ trip, isExpanded, onPress }: TripRowProps): ReactEleme
   const { t } = useTranslation();
   const today = useToday();
   const content = useOptionalContent();
+  const { fontScale } = useWindowDimensions();
   const catches = useTripCatches(trip.id);
   const hasQueuedPhoto = useUserStore('logbook', ({ photoStatusByKey }) =>
     catches.some(({ photoKey }) => photoKey !== undefined && photoKey in photoStatusByKey),
@@ -64,7 +68,7 @@ export function TripRow({ trip, isExpanded, onPress }: TripRowProps): ReactEleme
     >
       <DateTile date={trip.date} isToday={trip.date === today} />
       <Row fill wrap gap="xs">
-        <Column gap="xxs" style={styles.texts}>
+        <Column gap="xxs" style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <Text variant="strong">{formatLocationName(content, trip)}</Text>
           <Text variant="footnote">
             {joinDetails([trip.guided && t('logbook.guided'), summary])}

@@ -447,6 +447,15 @@ describe('catch draft', () => {
     });
   });
 
+  it('is not created by a position fix alone', async () => {
+    await launchApp('/', { position: buildPosition(49.2, -123.9) });
+    await pressControl('Log catch');
+
+    await launchApp('/');
+
+    expect(screen.queryByText('Unsaved catch')).toBeNull();
+  });
+
   it('is resumed by "Log catch" after a restart', async () => {
     await openEditor('lingcod');
 
@@ -480,6 +489,15 @@ describe('trips', () => {
       trips: [{ date: '2026-08-10', startTime: '2026-08-10T13:00:00.000Z' }],
       catches: [{ time: '2026-08-10T16:00:00.000Z' }],
     });
+  });
+
+  it.each([TRIP_URL, CATCH_URL])('opens %s once a sync restores the record', async (url) => {
+    await seedLogbook([buildTrip()], [buildCatch()]);
+    await AsyncStorage.clear();
+
+    await launchApp(url);
+
+    expect(screen.getByRole('button', { name: /^Save/ })).toBeOnTheScreen();
   });
 
   it('clears the subarea when the area changes', async () => {

@@ -33,7 +33,7 @@ export const catchDraftSchema = z.object({
 });
 export type CatchDraft = z.infer<typeof catchDraftSchema>;
 
-interface NewCatchOptions extends Partial<Pick<CatchDraft, 'speciesId' | 'gear'>> {
+interface NewCatchOptions extends Partial<Pick<CatchDraft, 'speciesId' | 'gear' | 'fix'>> {
   /** Absent when the catch starts a trip. */
   trip: TripDocument | undefined;
   now: Date;
@@ -46,6 +46,7 @@ export function createCatchDraft({
   createId,
   speciesId = '',
   gear = 'other',
+  fix = null,
 }: NewCatchOptions): CatchDraft {
   const today = getFisheryDate(now);
   const hasTripEnded = trip && !isTripUnderWay(trip, today);
@@ -62,7 +63,7 @@ export function createCatchDraft({
     lengthCm: '',
     weightKg: '',
     time: getFisheryTime(hasTripEnded ? new Date(trip.endTime ?? trip.startTime) : now),
-    fix: null,
+    fix,
     pin: null,
     photoKey: null,
     notes: '',
