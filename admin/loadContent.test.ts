@@ -1,3 +1,4 @@
+import { findRegulations } from '@saltchuck/domain';
 import { buildSpecies } from '@saltchuck/domain/testing';
 
 import { loadContent } from './loadContent';
@@ -8,6 +9,15 @@ describe('loadRelease', () => {
     const { content } = await loadTestRelease({ 'source.json': '{"name":"DFO"}' });
 
     expect(content.source).toEqual({ name: 'DFO' });
+  });
+
+  it('returns content in which findRegulations finds the row of a subarea', async () => {
+    const { content } = await loadTestRelease({
+      'regulations.csv': `${REGULATIONS_HEADER}\ncoho,17-1,open,2,,4\ncoho,17-2,open,1,,2`,
+    });
+    const query = { speciesId: 'coho', areaId: '17', subareaId: '17-2', date: '2026-08-15' };
+
+    expect(findRegulations(content, query)).toMatchObject([{ dailyLimit: 1 }]);
   });
 
   it('orders species by sortIndex', async () => {

@@ -8,7 +8,7 @@ import type { StoreContext } from './storeContext';
 const IMAGE_DIRECTORY = 'images';
 const MAX_CONCURRENT_DOWNLOADS = 3;
 
-export interface SavedImage {
+interface SavedImage {
   imageUrl: string;
   uri: string;
 }

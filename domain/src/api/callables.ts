@@ -12,7 +12,7 @@ import {
 import { surveyAssignmentSchema, surveyTripSchema } from '../survey';
 import { weatherSchema } from '../weather';
 
-export const MAX_SECTIONS_PER_REQUEST = 16;
+const MAX_SECTIONS_PER_REQUEST = 16;
 
 const emptySchema = z.object({});
 const documentIdSchema = z.string().regex(/^[A-Za-z0-9][\w:-]{0,127}$/);

@@ -55,7 +55,6 @@ export const placeSchema = positionSchema.extend({ name: z.string().min(1) });
 export type Place = z.infer<typeof placeSchema>;
 
 const subareaSchema = z.object({ id: idSchema, polygon: polygonGeometrySchema });
-export type Subarea = z.infer<typeof subareaSchema>;
 
 /** The width of every map in the coordinates of `mapWaterPath`. */
 export const WATER_PATH_WIDTH = 1350;
@@ -131,7 +130,7 @@ export const closureSchema = z.object({
 export type Closure = z.infer<typeof closureSchema>;
 
 export const contentSourceSchema = z.object({ name: z.string().min(1) });
-export type ContentSource = z.infer<typeof contentSourceSchema>;
+type ContentSource = z.infer<typeof contentSourceSchema>;
 
 /** One complete, immutable release. Areas and species are in display order. */
 export interface Content {
