@@ -1,4 +1,9 @@
-import { locateFix, type AreaDetection, type PositionFix } from '@saltchuck/domain';
+import {
+  locateFix,
+  type AreaDetection,
+  type FishingLocation,
+  type PositionFix,
+} from '@saltchuck/domain';
 import { useMemo } from 'react';
 
 import { useOptionalContent } from './useContent';
@@ -15,4 +20,10 @@ export function useAreaDetection(): AreaDetection | undefined {
   const content = useOptionalContent();
   const fix = usePositionFix();
   return useMemo(() => content && fix && locateFix(content, fix), [content, fix]);
+}
+
+/** Returns the most likely location, even when the detection is uncertain. */
+export function useDetectedLocation(): FishingLocation | undefined {
+  const detection = useAreaDetection();
+  return detection?.type === 'outside' ? undefined : detection?.location;
 }

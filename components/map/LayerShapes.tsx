@@ -8,7 +8,7 @@ import { LAYER_STYLES, type MapLayer } from './mapLayers';
 /** Draws `paths`, each of which is SVG path data, in the style of `layer`. */
 export function LayerShapes({ layer, paths }: { layer: MapLayer; paths: string[] }): ReactElement {
   const patternId = useId();
-  const { color, fillOpacity, hasOutline, pattern } = LAYER_STYLES[layer];
+  const { color, fillColor = color, fillOpacity, hasOutline, pattern } = LAYER_STYLES[layer];
   return (
     <G fillRule="evenodd">
       {pattern && (
@@ -33,7 +33,7 @@ export function LayerShapes({ layer, paths }: { layer: MapLayer; paths: string[]
         <Fragment key={index}>
           <Path
             d={path}
-            fill={colors[color]}
+            fill={colors[fillColor]}
             fillOpacity={fillOpacity}
             stroke={hasOutline ? colors[color] : 'none'}
             strokeWidth={0.8}

@@ -14,6 +14,8 @@ export type MapLayer = (typeof SUBAREA_LAYERS | typeof POLYGON_LAYERS)[number];
 
 interface LayerStyle {
   color: ColorName;
+  /** By default `color`. */
+  fillColor?: ColorName;
   fillOpacity: number;
   hasOutline: boolean;
   /** A square tile of `size` points with one stroked path. */
@@ -25,13 +27,14 @@ export const LAYER_STYLES: Record<MapLayer, LayerStyle> = {
   selectedSubarea: { color: 'primary', fillOpacity: 0.16, hasOutline: false },
   subareaContamination: {
     color: 'warning',
-    fillOpacity: 0.06,
+    fillOpacity: 0.03,
     hasOutline: false,
-    pattern: { size: 6, path: 'M1.5 1.5h.01M4.5 4.5h.01', strokeWidth: 0.8, opacity: 0.45 },
+    pattern: { size: 6, path: 'M1.5 1.5h.01M4.5 4.5h.01', strokeWidth: 0.8, opacity: 0.6 },
   },
   subareaClosure: {
     color: 'danger',
-    fillOpacity: 0.3,
+    fillColor: 'expiredFill',
+    fillOpacity: 0.45,
     hasOutline: true,
     pattern: { size: 6, path: 'M0 6L6 0', strokeWidth: 0.6, opacity: 0.6 },
   },
@@ -44,7 +47,8 @@ export const LAYER_STYLES: Record<MapLayer, LayerStyle> = {
   },
   closure: {
     color: 'danger',
-    fillOpacity: 0.22,
+    fillColor: 'expiredFill',
+    fillOpacity: 0.45,
     hasOutline: true,
     pattern: { size: 4, path: 'M0 4L4 0M-1 1L1 -1M3 5L5 3', strokeWidth: 0.9, opacity: 0.8 },
   },

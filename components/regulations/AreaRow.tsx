@@ -36,6 +36,7 @@ export const AreaRow = memo(function AreaRow({
   subareaId,
   alias,
 }: AreaSearchResult): ReactElement {
+  const { t } = useTranslation();
   const location = { areaId: area.id, subareaId };
   const { current, upcoming } = useClosures({ ...location, date: useToday() });
   return (

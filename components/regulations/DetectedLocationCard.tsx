@@ -1,16 +1,16 @@
-import { findArea, type FishingLocation, type Position } from '@saltchuck/domain';
+import type { FishingLocation } from '@saltchuck/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { MapPreview } from '@/components/map/MapPreview';
+import { AreaThumbnail } from '@/components/content/AreaThumbnail';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconLabel } from '@/components/ui/IconLabel';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { colors, radii, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useToday } from '@/hooks/useClock';
 import { useClosures } from '@/hooks/useClosures';
 import { useContent } from '@/hooks/useContent';
@@ -21,24 +21,16 @@ import { preventHyphenBreaks } from '@/locales/formatRules';
 import { openArea } from './areaNavigation';
 import { ClosureCounts } from './ClosureCounts';
 
-const PREVIEW_SIZE = { width: 88, height: 88 };
-const COMPACT_PREVIEW_SIZE = { width: 48, height: 72 };
-/** The narrowest window in which the texts fit beside `PREVIEW_SIZE`. */
+const THUMBNAIL_SIZE = 88;
+const COMPACT_THUMBNAIL_SIZE = 48;
+/** The narrowest window in which the texts fit beside `THUMBNAIL_SIZE`. */
 const MIN_WIDE_WINDOW_WIDTH = 360;
-const PREVIEW_MAP_WIDTH = 420;
 
-export function DetectedLocationCard({
-  location,
-  position,
-}: {
-  location: FishingLocation;
-  position: Position;
-}): ReactElement {
+export function DetectedLocationCard({ location }: { location: FishingLocation }): ReactElement {
   const { t } = useTranslation();
   const content = useContent();
   const isWide = useHasMinWidth(MIN_WIDE_WINDOW_WIDTH);
   const { areaId, subareaId } = location;
-  const area = findArea(content, areaId);
   const { current: closures } = useClosures({ ...location, date: useToday() });
   const label = subareaId
     ? t('regulations.nearMe.titleWithSubarea', { subareaId })
@@ -47,19 +39,8 @@ export function DetectedLocationCard({
   return (
     <Card hero="teal">
       <Touchable onPress={() => openArea(location)} style={styles.row}>
-        {area && (
-          <View style={styles.preview}>
-            <MapPreview
-              area={area}
-              subareaId={subareaId}
-              closures={closures}
-              focus={position}
-              size={isWide ? PREVIEW_SIZE : COMPACT_PREVIEW_SIZE}
-              mapWidth={PREVIEW_MAP_WIDTH}
-            />
-          </View>
-        )}
-        <Column fill gap="xxs">
+        <AreaThumbnail areaId={areaId} size={isWide ? THUMBNAIL_SIZE : COMPACT_THUMBNAIL_SIZE} />
+        <Column fill gap="xxs" style={styles.texts}>
           <IconLabel
             icon="crosshairs-gps"
             variant="label"
@@ -77,11 +58,5 @@ export function DetectedLocationCard({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', padding: spacing.row, paddingRight: 10 },
-  preview: {
-    marginRight: spacing.row,
-    overflow: 'hidden',
-    borderRadius: radii.md,
-    borderWidth: 1,
-    borderColor: colors.borderStrong,
-  },
+  texts: { marginLeft: spacing.row },
 });

@@ -78,7 +78,7 @@ export function NearMeCard(): ReactElement {
   if (position.status !== 'located') return <UndetectedLocationCard status={position.status} />;
   switch (detection?.type) {
     case 'certain':
-      return <DetectedLocationCard location={detection.location} position={position.fix} />;
+      return <DetectedLocationCard location={detection.location} />;
     case 'uncertain':
       return <UncertainLocationCard detection={detection} fix={position.fix} />;
     default:

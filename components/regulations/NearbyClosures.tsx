@@ -1,4 +1,5 @@
 import {
+  findArea,
   findNearbyClosures,
   isFixPrecise,
   NEARBY_CLOSURE_RADIUS_KM,
@@ -16,7 +17,8 @@ import { Section } from '@/components/ui/Section';
 import { sizes, spacing } from '@/constants/theme';
 import { useToday } from '@/hooks/useClock';
 import { useContent, useOptionalContent } from '@/hooks/useContent';
-import { useAreaDetection } from '@/hooks/usePosition';
+import { useContentImage } from '@/hooks/useContentImage';
+import { useDetectedLocation } from '@/hooks/usePosition';
 import { useDeviceStore } from '@/hooks/useStores';
 import { formatDistance } from '@/locales/formatRules';
 
@@ -46,17 +48,25 @@ function MissingPositionCard({ status }: { status: UndetectedStatus }): ReactEle
   );
 }
 
+/** Downloads the detected area's map, so that a nearby closure can be drawn once offline. */
+function useDetectedMapDownload(): void {
+  const content = useContent();
+  const areaId = useDetectedLocation()?.areaId;
+  useContentImage(areaId && findArea(content, areaId)?.mapImageUrl);
+}
+
 function NearbyClosureList({ fix }: { fix: PositionFix }): ReactElement {
   const { t } = useTranslation();
   const content = useContent();
   const today = useToday();
-  const detection = useAreaDetection();
+  const location = useDetectedLocation();
+  useDetectedMapDownload();
   const nearbyClosures = useMemo(
     () => findNearbyClosures(content, fix, today),
     [content, fix, today],
   );
   const isEmpty = nearbyClosures.length === 0;
-  if (isEmpty && detection?.type === 'outside') return <MissingPositionCard status="outside" />;
+  if (isEmpty && !location) return <MissingPositionCard status="outside" />;
 
   const insideCount = nearbyClosures.filter(({ isInside }) => isInside).length;
   return (

@@ -51,7 +51,7 @@ test('from Home to the limits and the map', async ({ page }) => {
 
   await openMap(page);
   await captureScreen(page, 'map');
-  await page.mouse.click(262, 358);
+  await page.mouse.click(273, 357);
   await expect(getVisibleText(page, /See limits in/)).toBeVisible();
   await captureScreen(page, 'map-selection');
 });
@@ -78,6 +78,12 @@ test('search, subarea variants and another date', async ({ page }) => {
   await captureScreen(page, 'area-variants-expanded');
   await pressButton(page, /^Butter clam (Closed|Contaminated)/);
   await captureScreen(page, 'area-bivalve');
+
+  await pressButton(page, /^Back$/);
+  await searchAreas(page, '28-8');
+  await pressButton(page, /^Subarea 28-8/);
+  await openMap(page);
+  await captureScreen(page, 'map-closed-subarea');
 });
 
 test('area detection and offline states', async ({ page }) => {

@@ -103,6 +103,15 @@ describe('area list', () => {
     expectText('1 a day, min 62 cm');
   });
 
+  it('names the alias that a search matches', async () => {
+    const areas = [buildArea({ name: 'Nanaimo', aliases: ['Gabriola'] })];
+    await renderRoute('/regulations', { content: { ...content, areas } });
+
+    await enterText('Search area or place', 'gabriola');
+
+    expectText('Nanaimo · Gabriola');
+  });
+
   it('reports a failed pull to refresh', async () => {
     const { server } = await renderRoute('/regulations');
     server.network = 'offline';
@@ -177,7 +186,7 @@ describe('Area Detail', () => {
     await pickDateTime('Date', '2026-09-01');
 
     expectText('2 a day, min 62 cm');
-    expectText('These are the rules for Sep 1, 2026');
+    expectText('Rules on file for Sep 1, 2026');
   });
 
   it('expands the species of the route with its aggregate limits and next change', async () => {
@@ -194,7 +203,7 @@ describe('Area Detail', () => {
     async (url) => {
       await renderRoute(url);
 
-      expectText('Hatchery only. Release wild fish.');
+      expectText('Hatchery fish only');
       expectText('Barbless hooks only.');
     },
   );
@@ -365,6 +374,14 @@ describe('nearby closures on Home', () => {
     expectText('No hook-and-line fishing.');
     expectText('Jun 1 – Nov 30, 2026');
     expectText('Part of Subarea 17-1');
+  });
+
+  it('saves the map of the detected area for offline use', async () => {
+    await renderRoute('/', { user, position: buildPosition() });
+
+    await renderRoute('/area/17/map', { user, network: 'offline' });
+
+    expect(screen.getByRole('button', { name: 'Zoom in' })).toBeOnTheScreen();
   });
 
   it('omits closures beyond 10 km', async () => {
