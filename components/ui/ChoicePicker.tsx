@@ -76,17 +76,19 @@ function DialogPicker<Value extends string>({
   return (
     <View>
       {children}
-      <Picker
-        mode="dialog"
-        prompt={label}
-        accessibilityLabel={label}
-        selectedValue={value}
-        numberOfLines={2}
-        onValueChange={onChange}
-        style={styles.transparentOverlay}
-      >
-        {renderItems(choices)}
-      </Picker>
+      <View style={styles.transparentOverlay}>
+        <Picker
+          mode="dialog"
+          prompt={label}
+          accessibilityLabel={label}
+          selectedValue={value}
+          numberOfLines={2}
+          onValueChange={onChange}
+          style={styles.dialogPicker}
+        >
+          {renderItems(choices)}
+        </Picker>
+      </View>
     </View>
   );
 }
@@ -104,13 +106,8 @@ export function ChoicePicker<Value extends string>(props: ChoicePickerProps<Valu
 
 const styles = StyleSheet.create({
   wheelItem: { color: colors.textPrimary, fontFamily: fonts.medium },
-  transparentOverlay: {
-    position: 'absolute',
-    width: '100%',
-    height: '100%',
-    // TalkBack skips a view with an opacity of 0.
-    opacity: 0.001,
-    color: colors.textPrimary,
-    backgroundColor: colors.surface,
-  },
+  // TalkBack skips a view with an opacity of 0. Yoga resolves an absolute view's percentage height
+  // against the available space instead of the parent's height, so the size comes from `inset`.
+  transparentOverlay: { position: 'absolute', inset: 0, opacity: 0.001 },
+  dialogPicker: { flex: 1, color: colors.textPrimary, backgroundColor: colors.surface },
 });
