@@ -82,14 +82,14 @@ describe('Code entry', () => {
   });
 
   it('returns to the screen that asked for the sign-in', async () => {
-    const { server, getPathname } = await renderApp('/licence');
+    const { server, getPathname } = await renderApp('/species');
     server.user = buildUser();
     act(() => router.push('/welcome'));
     await requestCode();
 
     await enterText('Six-digit code', '123456');
 
-    expect(getPathname()).toBe('/licence');
+    expect(getPathname()).toBe('/species');
   });
 
   it.each([
