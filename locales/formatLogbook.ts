@@ -23,7 +23,12 @@ export function joinDetails(details: (string | false | undefined)[]): string {
 }
 
 export function preventLineBreaks(text: string): string {
-  return text.replaceAll(' ', NO_BREAK_SPACE).replaceAll('–', `–${WORD_JOINER}`);
+  return text.replaceAll(' ', NO_BREAK_SPACE);
+}
+
+/** Keeps a subarea such as "14-13", or a season, on one line. */
+export function preventBreaksAtDashes(text: string): string {
+  return text.replace(/[-–]/g, `$&${WORD_JOINER}`);
 }
 
 /** Formats `totals` as "2 kept, 1 released", without a part that is 0. */

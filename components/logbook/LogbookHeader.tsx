@@ -10,11 +10,11 @@ import { IconButton } from '@/components/ui/IconButton';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useToday } from '@/hooks/useClock';
 import { formatSeason } from '@/locales/formatDates';
-import { preventLineBreaks } from '@/locales/formatLogbook';
+import { preventBreaksAtDashes } from '@/locales/formatLogbook';
 
 export function LogbookHeader(): ReactElement {
   const { t } = useTranslation();
-  const season = preventLineBreaks(formatSeason(getSeason(useToday())));
+  const season = preventBreaksAtDashes(formatSeason(getSeason(useToday())));
   return (
     <TabHeader
       title={t('logbook.title')}

@@ -14,7 +14,7 @@ import { useOptionalContent } from '@/hooks/useContent';
 import { useUserStore } from '@/hooks/useStores';
 import { useTripCatches } from '@/hooks/useTrip';
 import { formatDate, formatTime } from '@/locales/formatDates';
-import { formatCatchTotals, joinDetails } from '@/locales/formatLogbook';
+import { formatCatchTotals, joinDetails, preventBreaksAtDashes } from '@/locales/formatLogbook';
 import { formatLocationName } from '@/locales/formatNames';
 
 /** With less width than this for the text, the sync state moves below it. */
@@ -69,7 +69,7 @@ export function TripRow({ trip, isExpanded, onPress }: TripRowProps): ReactEleme
       <DateTile date={trip.date} isToday={trip.date === today} />
       <Row fill wrap gap="xs">
         <Column gap="xxs" style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-          <Text variant="strong">{formatLocationName(content, trip)}</Text>
+          <Text variant="strong">{preventBreaksAtDashes(formatLocationName(content, trip))}</Text>
           <Text variant="footnote">
             {joinDetails([trip.guided && t('logbook.guided'), summary])}
           </Text>

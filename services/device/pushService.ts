@@ -10,7 +10,7 @@ const pushMessageSchema = z.object({
   /** The survey that a tap opens. */
   assignmentId: z.string(),
 });
-export type PushMessage = z.infer<typeof pushMessageSchema>;
+type PushMessage = z.infer<typeof pushMessageSchema>;
 
 export const pushEventSchema = z.object({ userId: z.string(), message: pushMessageSchema });
 export type PushEvent = z.infer<typeof pushEventSchema>;
