@@ -82,7 +82,6 @@ function DialogPicker<Value extends string>({
           prompt={label}
           accessibilityLabel={label}
           selectedValue={value}
-          numberOfLines={2}
           onValueChange={onChange}
           style={styles.dialogPicker}
         >
