@@ -14,7 +14,7 @@ export function WelcomeScene(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.scene, { paddingTop: insets.top + spacing.xxl }]}>
+    <View style={[styles.scene, { paddingTop: insets.top }]}>
       <View aria-hidden style={styles.picture}>
         <Image
           source={welcomeImage}
@@ -22,17 +22,19 @@ export function WelcomeScene(): ReactElement {
           contentPosition={{ top: '68%', left: '50%' }}
           style={StyleSheet.absoluteFill}
         />
-        <LinearGradient
-          colors={[colors.backgroundTransparent, colors.background]}
-          style={styles.gradient}
-        />
       </View>
-      <Text role="heading" variant="brand" align="center">
-        {t('common.appName')}
-      </Text>
-      <Text variant="large" color="textSecondary" align="center">
-        {t('account.welcome.tagline')}
-      </Text>
+      <LinearGradient
+        colors={[colors.backgroundTransparent, colors.background]}
+        locations={[0, 0.45]}
+        style={styles.titles}
+      >
+        <Text role="heading" variant="brand" align="center">
+          {t('common.appName')}
+        </Text>
+        <Text variant="large" color="textSecondary" align="center">
+          {t('account.welcome.tagline')}
+        </Text>
+      </LinearGradient>
     </View>
   );
 }
@@ -41,19 +43,14 @@ const styles = StyleSheet.create({
   scene: {
     flexGrow: 1,
     justifyContent: 'flex-end',
-    gap: spacing.xs,
     marginTop: -spacing.xs,
     marginHorizontal: -spacing.lg,
+  },
+  picture: { position: 'absolute', top: 0, left: 0, right: 0, bottom: 64 },
+  titles: {
+    gap: spacing.xs,
+    paddingTop: 40,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
   },
-  picture: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    bottom: 48,
-    justifyContent: 'flex-end',
-  },
-  gradient: { height: 48 },
 });
