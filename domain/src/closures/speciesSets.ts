@@ -14,7 +14,7 @@ const SPECIES_SETS = [
   ['bivalves', ({ isBivalve }) => isBivalve],
 ] as const satisfies [string, (species: Species) => boolean][];
 
-export type SpeciesSetName = (typeof SPECIES_SETS)[number][0];
+type SpeciesSetName = (typeof SPECIES_SETS)[number][0];
 
 export interface CollapsedSpecies {
   setNames: SpeciesSetName[];
