@@ -3,7 +3,7 @@ import { groupBy } from 'es-toolkit/array';
 import { useCallback, useMemo, useState } from 'react';
 
 import { useToday } from './useClock';
-import { useDeferredLogbook } from './useDeferredLogbook';
+import { useUserStore } from './useStores';
 
 /** One row of the list. A section's rows form one card, from its `isFirst` row to its `isLast`. */
 export type LogbookRowData =
@@ -30,7 +30,9 @@ export function useLogbookItems(): {
   setTripExpanded: (tripId: string, isExpanded: boolean) => void;
 } {
   const today = useToday();
-  const { trips, catchesByTripId } = useDeferredLogbook();
+  // Not deferred: FlashList mutates its layout during render, and throws after an interrupted one.
+  const trips = useUserStore('logbook', (state) => state.trips);
+  const catchesByTripId = useUserStore('logbook', (state) => state.catchesByTripId);
   const [isExpandedByTripId, setIsExpandedByTripId] = useState<Record<string, boolean>>({});
 
   const items = useMemo(() => {
