@@ -61,5 +61,6 @@ test('species without pictures', async ({ page }) => {
 
   await pressButton(page, /^Limits/);
   await expect(page).toHaveURL('/area/17?subareaId=17-12&speciesId=pacific-oyster');
+  await expect(getVisibleText(page, 'No change on file')).toBeInViewport();
   await captureScreen(page, 'species-limits');
 });
