@@ -102,7 +102,8 @@ export function useCatchForm(initialDraft: CatchDraft, isRestored: boolean): Cat
   const saveAction = useAsyncAction(async () => {
     const tripId = isTripUnavailable ? randomUUID() : trip.id;
     const id = isTripUnavailable ? randomUUID() : draft.id;
-    await saveCatch({ ...catchFields, id, tripId }, { ...trip, id: tripId });
+    const { baseUpdatedAt } = draft;
+    await saveCatch({ ...catchFields, id, tripId, baseUpdatedAt }, { ...trip, id: tripId });
     if (notices.length === 0) showToast(t('catchEditor.saved'));
     else showToast(t('catchEditor.savedWithNotices', { count: notices.length }), 'warning');
     setIsFinished(true);

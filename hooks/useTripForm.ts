@@ -31,6 +31,7 @@ export function useTripForm(tripId: string, defaultValues: TripFormValues): Trip
   const deleteTrip = useUserStore('logbook', (state) => state.deleteTrip);
   const savedTrip = useTrip(tripId);
   const catches = useTripCatches(tripId);
+  const [baseUpdatedAt] = useState(savedTrip?.updatedAt);
   const [isFinished, setIsFinished] = useState(false);
   const form = useForm<TripFormValues>({
     defaultValues,
@@ -39,7 +40,8 @@ export function useTripForm(tripId: string, defaultValues: TripFormValues): Trip
   });
 
   const saveAction = useAsyncAction(async (values: TripFormValues) => {
-    await saveTrip(buildTripFields(values, savedTrip ?? { id: tripId, clientLicenceNumbers: [] }));
+    const fields = buildTripFields(values, savedTrip ?? { id: tripId, clientLicenceNumbers: [] });
+    await saveTrip({ ...fields, baseUpdatedAt });
     for (const movedCatch of moveCatchesToDate(catches, values.date)) await saveCatch(movedCatch);
     showToast(t('logbook.tripEditor.saved'));
     setIsFinished(true);

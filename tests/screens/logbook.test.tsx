@@ -649,3 +649,35 @@ describe('conflict review', () => {
     });
   });
 });
+
+describe('a version that is pulled while its editor is open', () => {
+  const updatedAt = '2026-08-15T16:00:01.000Z';
+
+  async function pullChanges(changes) {
+    logbookServer.remote.writeLogbook('user-1', changes);
+    await moveAppToForeground();
+  }
+
+  beforeEach(() => seedLogbook([buildTrip()], [buildCatch()]));
+
+  it('conflicts with the saved catch', async () => {
+    await launchApp(CATCH_URL);
+    await pullChanges({ catches: [buildCatch({ lengthCm: 90, updatedAt })] });
+
+    await enterText('Length', '70');
+    await pressControl('Save catch');
+
+    await launchApp('/catch-log');
+    expect(screen.getByText(/Changed on two phones/)).toBeOnTheScreen();
+  });
+
+  it('conflicts with the saved trip', async () => {
+    await launchApp(TRIP_URL);
+    await pullChanges({ trips: [buildTrip({ anglers: 3, updatedAt })] });
+
+    await pressControl('Save trip');
+
+    await launchApp('/catch-log');
+    expect(screen.getByText(/Changed on two phones/)).toBeOnTheScreen();
+  });
+});

@@ -12,6 +12,8 @@ const ADIPOSE_CLIPPED_BY_ORIGIN = { hatchery: 'yes', wild: 'no' } as const;
 export const catchDraftSchema = z.object({
   ...catchSchema.pick({ id: true, tripId: true, disposition: true }).shape,
   ...enhancedDataSchema.pick({ adiposeClipped: true, gear: true, scaleSample: true }).shape,
+  /** The `updatedAt` of the saved catch that the draft edits. */
+  baseUpdatedAt: catchSchema.shape.updatedAt.optional(),
   /** False when `tripId` was a saved trip at the draft's creation. */
   isNewTrip: z.boolean(),
   /** These three describe the trip to create when `tripId` is not an editable trip. */
@@ -80,6 +82,7 @@ export function convertCatchToDraft(catchRecord: Catch, trip: TripDocument): Cat
   return {
     id,
     tripId,
+    baseUpdatedAt: catchRecord.updatedAt,
     isNewTrip: false,
     tripDate: trip.date,
     tripLocation: formLocationSchema.parse(trip),

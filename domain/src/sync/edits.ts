@@ -8,14 +8,26 @@ import {
   setTripRecord,
 } from './entries';
 import { deleteCatchRecord, editRecord } from './records';
-import type { TripEntry } from './schemas';
+import type { RecordVersion, SyncRecord, TripEntry } from './schemas';
 import { getSharedAt, hasSameContent, setSharedAt } from './versions';
 
-export type TripFields = Omit<
-  TripDocument,
-  'userId' | 'guideStatus' | 'submittedAt' | 'updatedAt' | 'deletedAt'
->;
-export type CatchFields = Omit<Catch, 'updatedAt' | 'deletedAt'>;
+interface EditBase {
+  /** The `updatedAt` of the version that the form was opened with. */
+  baseUpdatedAt?: IsoInstant;
+}
+
+export type TripFields = EditBase &
+  Omit<TripDocument, 'userId' | 'guideStatus' | 'submittedAt' | 'updatedAt' | 'deletedAt'>;
+export type CatchFields = EditBase & Omit<Catch, 'updatedAt' | 'deletedAt'>;
+
+/** Keeps a version that was pulled while the form was open, so that the edit cannot hide it. */
+function flagUnseenVersion<Version extends RecordVersion>(
+  record: SyncRecord<Version> | undefined,
+  { baseUpdatedAt }: EditBase,
+): SyncRecord<Version> | undefined {
+  if (!record || !baseUpdatedAt || record.current.updatedAt === baseUpdatedAt) return record;
+  return { ...record, otherVersions: [...record.otherVersions, record.current] };
+}
 
 export function applyTripEdit(
   entry: TripEntry,
@@ -31,7 +43,7 @@ export function applyTripEdit(
     updatedAt: now,
   });
   if (previousTrip && hasSameContent(previousTrip, trip)) return entry;
-  return setTripRecord(entry, editRecord(entry.trip, trip));
+  return setTripRecord(entry, editRecord(flagUnseenVersion(entry.trip, fields), trip));
 }
 
 export function applyCatchEdit(entry: TripEntry, fields: CatchFields, now: IsoInstant): TripEntry {
@@ -41,7 +53,10 @@ export function applyCatchEdit(entry: TripEntry, fields: CatchFields, now: IsoIn
   if (record && hasSameContent(record.current, version)) return entry;
   return setCatchRecord(
     entry,
-    editRecord(record, setSharedAt(version, getSharedAt(record?.current))),
+    editRecord(
+      flagUnseenVersion(record, fields),
+      setSharedAt(version, getSharedAt(record?.current)),
+    ),
   );
 }
 
