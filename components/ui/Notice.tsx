@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing, tones, type Tone } from '@/constants/theme';
+import { useIosAnnouncement } from '@/hooks/useIosAnnouncement';
 
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
@@ -35,6 +36,7 @@ export function Notice({
   trailing,
   onPress,
 }: NoticeProps): ReactElement {
+  useIosAnnouncement(tone === 'danger' || tone === 'warning' ? title : undefined);
   const { color, tint, border } = tones[tone];
   const style = [styles.notice, { backgroundColor: tint, borderColor: border }];
   const content = (
