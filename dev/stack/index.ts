@@ -17,7 +17,6 @@ export interface StackOptions {
 
 const OFFLINE_ENVIRONMENT = {
   EXPO_NO_TELEMETRY: '1',
-  EXPO_OFFLINE: '1',
   METADATA_SERVER_DETECTION: 'none',
   NO_UPDATE_NOTIFIER: '1',
 };
@@ -25,6 +24,8 @@ const OFFLINE_ENVIRONMENT = {
 async function runStack(options: StackOptions): Promise<void> {
   const env = {
     ...OFFLINE_ENVIRONMENT,
+    // Expo Go on iOS opens only a manifest with the signed-in account, which offline mode omits.
+    EXPO_OFFLINE: String(!options.lan),
     // Stops Expo from advertising itself on the network when it listens only on loopback.
     EXPO_UNSTABLE_BONJOUR: String(options.lan === true),
     // The default of 10 seconds is too short on a loaded machine.

@@ -21,7 +21,7 @@ function formatLicence({
 function formatAppInstructions({ expo, lan }: StackOptions): string {
   if (!expo) return '  App        npx expo start dev --localhost';
   const phoneInstructions = lan
-    ? 'scan the QR code below with Expo Go'
+    ? 'scan the QR code below with Expo Go (iPhone: first `npx expo login` as its user)'
     : 'run `npm run dev:lan` and scan its QR code with Expo Go';
   return `  Phone      ${phoneInstructions}\n  Browser    http://localhost:${PORTS.expo}`;
 }
