@@ -51,7 +51,7 @@ module.exports = {
     {
       ...nodeOptions,
       displayName: 'node',
-      testMatch: ['<rootDir>/{admin,dev,domain,functions,scripts}/**/*.test.ts'],
+      testMatch: ['<rootDir>/{admin,dev,domain,functions,plugins,scripts}/**/*.test.ts'],
     },
     createPhoneProject('ios', [
       ...PLATFORM_DEPENDENT_DIRECTORIES,

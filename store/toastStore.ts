@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { playHaptic } from '@/services/device/haptics';
 
-export interface Toast {
+interface Toast {
   text: string;
   type: 'success' | 'warning';
 }

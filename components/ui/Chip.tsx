@@ -22,7 +22,7 @@ export interface ChoiceProps<Value extends string> {
 }
 
 /** A row that scrolls sideways through the screen's horizontal padding. */
-export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+function ChipRow({ children }: { children: ReactNode }): ReactElement {
   return (
     <ScrollView
       horizontal

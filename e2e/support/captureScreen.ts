@@ -18,7 +18,7 @@ const LARGE_TEXT_CSS = Object.entries(textStyles)
   })
   .join('\n');
 
-export async function findAccessibilityViolations(page: Page): Promise<string[]> {
+async function findAccessibilityViolations(page: Page): Promise<string[]> {
   await page.evaluate(axe.source);
   const { violations } = await page.evaluate<axe.AxeResults>(
     // A phone has no document title or keyboard scrolling.

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-export interface StoredFile {
+interface StoredFile {
   name: string;
   uri: string;
 }
