@@ -1,12 +1,12 @@
 import type { Catch, Content, TripDocument } from '@saltchuck/domain';
 
-import type logbook from './en/logbook.json';
+import type translation from './en.json';
 import { formatDate, formatTime } from './formatDates';
 import { formatPin, joinDetails } from './formatLogbook';
 import { formatLocationName, formatLocationNumber, formatSpeciesName } from './formatNames';
 import { i18n } from './i18n';
 
-export type RecordFieldName = keyof typeof logbook.logbook.fields;
+export type RecordFieldName = keyof typeof translation.logbook.fields;
 
 /** In display order. The text of `photoKey` is the key itself, and an unset field has no text. */
 export type RecordDescription = [name: RecordFieldName, text: string | undefined][];
