@@ -7,7 +7,7 @@ import {
 } from './e2e/support/browser';
 
 /** Set `PREVIEW_URL` to test a running `npm run dev` instead of the export in `build/preview`. */
-const { PREVIEW_URL } = process.env;
+const PREVIEW_URL = process.env.PREVIEW_URL;
 
 export default defineConfig({
   outputDir: 'build/playwright',
