@@ -29,6 +29,7 @@ describe('isLicenceStale', () => {
   it.each([
     ['2026-08-16T16:00:00.000Z', false],
     ['2026-08-16T16:00:00.001Z', true],
+    ['2026-08-01T16:00:00.000Z', true],
   ])('at %s returns %s', (now, expected) => {
     const licence = buildLicence({ fetchedAt: '2026-08-15T16:00:00.000Z' });
 

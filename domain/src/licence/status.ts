@@ -21,9 +21,9 @@ export function isLicenceEndingSoon(licence: Licence, date: IsoDate): boolean {
   );
 }
 
-/** Returns true when `fetchedAt` is more than 24 hours before `now`. */
+/** Returns true when `fetchedAt` is more than 24 hours from `now`, which a wrong clock can precede. */
 export function isLicenceStale(licence: Licence, now: Date): boolean {
-  return now.getTime() - Date.parse(licence.fetchedAt) > MAX_LICENCE_AGE_MS;
+  return Math.abs(now.getTime() - Date.parse(licence.fetchedAt)) > MAX_LICENCE_AGE_MS;
 }
 
 /**

@@ -16,10 +16,8 @@ export function getCatchLocation(
   catchRecord: Partial<FishingLocation>,
   trip: FishingLocation,
 ): FishingLocation {
-  if (catchRecord.areaId === undefined) {
-    return { areaId: trip.areaId, subareaId: catchRecord.subareaId ?? trip.subareaId };
-  }
-  return { areaId: catchRecord.areaId, subareaId: catchRecord.subareaId };
+  const subareaId = catchRecord.subareaId ?? (catchRecord.areaId ? undefined : trip.subareaId);
+  return { areaId: catchRecord.areaId ?? trip.areaId, subareaId: subareaId ?? undefined };
 }
 
 /** Sums `count` by disposition over the catches that are not deleted. */

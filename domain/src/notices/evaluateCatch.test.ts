@@ -73,6 +73,12 @@ describe('evaluateCatch', () => {
     expect(notices).toMatchObject([{ type: 'partialClosure' }]);
   });
 
+  it('counts an earlier catch whose deletedAt is null', () => {
+    const notices = getNotices({ history: [{ count: 2, deletedAt: null }] });
+
+    expect(notices).toMatchObject([{ type: 'dailyLimit', keptCount: 3 }]);
+  });
+
   it('throws when trips lacks the trip of the candidate', () => {
     expect(() => getNotices({ candidate: { tripId: 'unknown' } })).toThrow('tripId "unknown"');
   });

@@ -30,13 +30,13 @@ export function listKeptCatches({
   const tripById = new Map(
     trips
       .filter((trip) => start <= trip.date && trip.date <= end)
-      .filter((trip) => trip.userId === userId && trip.deletedAt === undefined)
+      .filter((trip) => trip.userId === userId && !trip.deletedAt)
       .map((trip) => [trip.id, trip]),
   );
   const keptCatches: KeptCatch[] = [];
   for (const catchRecord of catches) {
     const trip = tripById.get(catchRecord.tripId);
-    if (trip && catchRecord.disposition === 'kept' && catchRecord.deletedAt === undefined) {
+    if (trip && catchRecord.disposition === 'kept' && !catchRecord.deletedAt) {
       keptCatches.push({ catchRecord, trip, location: getCatchLocation(catchRecord, trip) });
     }
   }

@@ -25,7 +25,7 @@ const getRegulationIndex = memoizeByIdentity((content: Content) =>
 export function findRegulationsOfAnyDate(content: Content, query: SpeciesLocation): Regulation[] {
   const { subareaId } = query;
   return (getRegulationIndex(content)[getIndexKey(query)] ?? []).filter(
-    ({ subareaIds }) => subareaId === undefined || !subareaIds || subareaIds.includes(subareaId),
+    ({ subareaIds }) => !subareaId || !subareaIds || subareaIds.includes(subareaId),
   );
 }
 

@@ -18,6 +18,12 @@ describe('getSurveyState', () => {
     expect(getSurveyState(assignment, new Date(instant))).toBe(expected);
   });
 
+  it('treats a null submittedAt as absent', () => {
+    expect(getSurveyState({ ...assignment, submittedAt: null }, new Date('2026-08-05'))).toBe(
+      'open',
+    );
+  });
+
   it('keeps completed after closeAt', () => {
     expect(getSurveyState({ ...assignment, state: 'completed' }, new Date('2027-01-01'))).toBe(
       'completed',
