@@ -109,6 +109,14 @@ export function useCatchForm(initialDraft: CatchDraft, isRestored: boolean): Cat
     setIsFinished(true);
   });
 
+  // `handleSubmit` renders every field again, so a draft with no error to show skips it.
+  function submitForm(): Promise<void> {
+    const isValid = createCatchFormSchema(context, new Date()).safeParse(draft).success;
+    if (isValid) return saveAction.run();
+    playHaptic('warning');
+    return form.handleSubmit(() => saveAction.run())();
+  }
+
   return {
     ...resolvedDraft,
     form,
@@ -122,10 +130,7 @@ export function useCatchForm(initialDraft: CatchDraft, isRestored: boolean): Cat
     isFinished,
     photoPicker,
     saveAction,
-    submitForm: form.handleSubmit(
-      () => saveAction.run(),
-      () => playHaptic('warning'),
-    ),
+    submitForm,
     removePhoto: () => replacePhoto(null),
     async removeCatch() {
       await deleteCatch(draft.id);

@@ -1,4 +1,4 @@
-import { createContext, use } from 'react';
+import { createContext, use, useState } from 'react';
 import { useStore, type StoreApi } from 'zustand';
 
 import type { Services } from '@/services/services';
@@ -32,12 +32,22 @@ export function useDeviceStore<Name extends keyof DeviceStates, Selection>(
   return useStore<StoreApi<DeviceStates[Name]>, Selection>(stores[name], selector);
 }
 
+function useUserStoreApi<Name extends keyof UserStates>(name: Name): StoreApi<UserStates[Name]> {
+  const stores = useAppStore((state) => state.userGroup?.stores);
+  if (!stores) throw new Error(`The user store "${name}" was read while signed out`);
+  return stores[name];
+}
+
 /** Only for components that are mounted while signed in, such as those inside `RequireAccount`. */
 export function useUserStore<Name extends keyof UserStates, Selection>(
   name: Name,
   selector: (state: UserStates[Name]) => Selection,
 ): Selection {
-  const stores = useAppStore((state) => state.userGroup?.stores);
-  if (!stores) throw new Error(`useUserStore("${name}") was called while signed out`);
-  return useStore<StoreApi<UserStates[Name]>, Selection>(stores[name], selector);
+  return useStore(useUserStoreApi(name), selector);
+}
+
+/** Returns a user store's state at the component's mount, without subscribing to changes. */
+export function useInitialUserState<Name extends keyof UserStates>(name: Name): UserStates[Name] {
+  const [state] = useState(useUserStoreApi(name).getState);
+  return state;
 }

@@ -8,7 +8,7 @@ import {
   type TripConflicts,
   type TripEntry,
 } from '@saltchuck/domain';
-import { uniq } from 'es-toolkit/array';
+import { flatten, uniq } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 
 import type { PhotoUploadStatus } from '@/services/sync/photoQueue';
@@ -108,12 +108,10 @@ export function updateLogbookView(
 ): LogbookView {
   const trips = updateTrips(view.trips, changedEntries);
   const catchesByTripId = updateIndex(view.catchesByTripId, changedEntries, selectCatches);
+  const catches = flatten(trips.map((trip) => catchesByTripId[trip.id] ?? []));
   return {
     trips,
-    catches: reuseIfSameItems(
-      view.catches,
-      trips.flatMap((trip) => catchesByTripId[trip.id] ?? []),
-    ),
+    catches: reuseIfSameItems(view.catches, catches),
     catchesByTripId,
     conflictsByTripId: updateIndex(view.conflictsByTripId, changedEntries, findTripConflicts),
     photoStatusByKey: updatePhotoStatuses(view.photoStatusByKey, repository.listEntries()),

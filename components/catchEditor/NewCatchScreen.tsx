@@ -12,7 +12,7 @@ import { useState, type ReactElement } from 'react';
 import { SavedTripScreen } from '@/components/logbook/SavedTripScreen';
 import { useOptionalContent } from '@/hooks/useContent';
 import { usePositionFix } from '@/hooks/usePosition';
-import { useUserStore } from '@/hooks/useStores';
+import { useInitialUserState } from '@/hooks/useStores';
 
 import { CatchEditor } from './CatchEditor';
 
@@ -25,9 +25,8 @@ interface NewCatchScreenProps {
 export function NewCatchScreen({ tripId, speciesId }: NewCatchScreenProps): ReactElement {
   const content = useOptionalContent();
   const fix = usePositionFix();
-  const trips = useUserStore('logbook', (state) => state.trips);
-  const catches = useUserStore('logbook', (state) => state.catches);
-  const restoredDrafts = useUserStore('catchDrafts', (state) => state.restoredDrafts);
+  const { trips, catches } = useInitialUserState('logbook');
+  const { restoredDrafts } = useInitialUserState('catchDrafts');
 
   const [{ trip, restoredDraft, newDraft }] = useState(() => {
     const now = new Date();

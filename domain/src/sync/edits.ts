@@ -11,6 +11,9 @@ import { deleteCatchRecord, editRecord } from './records';
 import type { RecordVersion, SyncRecord, TripEntry } from './schemas';
 import { getSharedAt, hasSameContent, setSharedAt } from './versions';
 
+const editedTripSchema = tripDocumentSchema.omit({ submittedAt: true, deletedAt: true });
+const editedCatchSchema = catchSchema.omit({ deletedAt: true });
+
 interface EditBase {
   /** The `updatedAt` of the version that the form was opened with. */
   baseUpdatedAt?: IsoInstant;
@@ -36,7 +39,7 @@ export function applyTripEdit(
   now: IsoInstant,
 ): TripEntry {
   const previousTrip = entry.trip && getEditableTrip(entry);
-  const trip = tripDocumentSchema.omit({ submittedAt: true, deletedAt: true }).parse({
+  const trip = editedTripSchema.parse({
     ...fields,
     userId,
     guideStatus: previousTrip?.guideStatus ?? 'draft',
@@ -49,7 +52,7 @@ export function applyTripEdit(
 export function applyCatchEdit(entry: TripEntry, fields: CatchFields, now: IsoInstant): TripEntry {
   getEditableTrip(entry);
   const record = findCatchRecord(entry, fields.id);
-  const version = catchSchema.omit({ deletedAt: true }).parse({ ...fields, updatedAt: now });
+  const version = editedCatchSchema.parse({ ...fields, updatedAt: now });
   if (record && hasSameContent(record.current, version)) return entry;
   return setCatchRecord(
     entry,
