@@ -41,7 +41,8 @@ async function runStack(options: StackOptions): Promise<void> {
   execSync('npm run --silent build --workspace functions', { stdio: 'inherit' });
 
   const emulatorCommand = [
-    'firebase emulators:exec --only auth,firestore,functions --log-verbosity QUIET',
+    // Any other verbosity prints a line per function call, which scrolls the sign-in codes away.
+    'firebase emulators:exec --only auth,firestore,functions --log-verbosity SILENT',
     `--project ${PROJECT_ID} --config ${options.lan ? writeLanConfig() : 'firebase.json'}`,
     '"node --import tsx dev/stack/runServices.ts"',
   ].join(' ');

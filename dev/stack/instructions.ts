@@ -33,6 +33,7 @@ The Saltchuck backend is ready. Ctrl-C stops everything.
 ${formatAppInstructions(options)}
   Inbox      ${STAND_INS_URL}/inbox (sign-in codes are also printed here)
   Functions  ${FUNCTIONS_URL}
+  Logs       firebase-debug.log
 
 Test logins (any other address creates an account)
   ${TEST_LOGINS.newUser.padEnd(19)} no licence or trips
