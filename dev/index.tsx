@@ -11,7 +11,7 @@ import { createFirestoreLogbookRemote } from '@/services/backend/firestoreLogboo
 
 import { createEmulatorClients } from './emulatorClients';
 import { createFakeMediaStore } from './fakes/fakeMediaStore';
-import { withFakePushBanner } from './fakes/FakePushBanner';
+import { addFakePushBanner } from './fakes/FakePushBanner';
 import { createFakePushService } from './fakes/fakePushService';
 import { previewServices } from './preview/previewServices';
 
@@ -30,4 +30,4 @@ const App = createApp({
   pushService,
 });
 
-registerRootComponent(withFakePushBanner(pushService, App));
+registerRootComponent(addFakePushBanner(pushService, App));

@@ -34,10 +34,7 @@ function FakePushBanner({ pushService }: { pushService: FakePushService }): Reac
   );
 }
 
-export function withFakePushBanner(
-  pushService: FakePushService,
-  App: ComponentType,
-): ComponentType {
+export function addFakePushBanner(pushService: FakePushService, App: ComponentType): ComponentType {
   return function AppWithFakePushBanner(): ReactElement {
     return (
       <>

@@ -8,7 +8,11 @@ import {
   type User,
 } from '@saltchuck/domain';
 
-import { getSampleLicences, toIssuedLicence, type LicenceRecord } from '../servers/sampleLicences';
+import {
+  getSampleLicences,
+  convertToIssuedLicence,
+  type LicenceRecord,
+} from '../servers/sampleLicences';
 import { planAnglerTrips } from './anglerTrips';
 import { buildLogbook } from './buildLogbook';
 import { planGuideTrips } from './guideTrips';
@@ -36,7 +40,7 @@ function createUser(email: string, createdOn: IsoDate): User {
 
 function linkLicences(userId: string, records: LicenceRecord[]): Licence[] {
   const fetchedAt = new Date().toISOString();
-  return records.map((record) => ({ ...toIssuedLicence(record), userId, fetchedAt }));
+  return records.map((record) => ({ ...convertToIssuedLicence(record), userId, fetchedAt }));
 }
 
 export function seedNewAccount(email: string = createUniqueEmail('new')): Promise<SeededAccount> {

@@ -7,7 +7,7 @@ import { createHandler, type Reply } from './faults';
 import {
   getSampleLicences,
   SAMPLE_CERTIFICATES,
-  toIssuedLicence,
+  convertToIssuedLicence,
   type LicenceRecord,
 } from './sampleLicences';
 
@@ -23,7 +23,7 @@ function findLicence(isMatch: (record: LicenceRecord) => boolean): Reply {
     return { status: 404, body: { reason: 'licenceNotFound' } };
   }
   const stampPurchased = record.stampPurchased || stampedNumbers.has(record.number);
-  return { status: 200, body: toIssuedLicence({ ...record, stampPurchased }) };
+  return { status: 200, body: convertToIssuedLicence({ ...record, stampPurchased }) };
 }
 
 const lookUpLicence = createHandler('licensing', ({ body }) =>
@@ -36,7 +36,7 @@ const lookUpLicence = createHandler('licensing', ({ body }) =>
 );
 
 const getLicence = createHandler('licensing', ({ params }) =>
-  findLicence((record) => toIssuedLicence(record).id === params.id),
+  findLicence((record) => convertToIssuedLicence(record).id === params.id),
 );
 
 const lookUpCertificate = createHandler('licensing', ({ body }) => {

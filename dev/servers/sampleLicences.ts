@@ -92,7 +92,9 @@ export function getSampleLicences(
 }
 
 /** Returns the licensing service's response body for `record`. */
-export function toIssuedLicence(record: LicenceRecord): Omit<Licence, 'userId' | 'fetchedAt'> {
+export function convertToIssuedLicence(
+  record: LicenceRecord,
+): Omit<Licence, 'userId' | 'fetchedAt'> {
   const { surname, dateOfBirth, ...fields } = record;
   const stampSeason = getSeason(record.validFrom);
   return {

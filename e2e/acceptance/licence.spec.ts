@@ -4,13 +4,13 @@ import sharp from 'sharp';
 
 import { seedNewAccount } from '@/dev/seed';
 import { buyStamp, createLicence, injectError, resetFaults } from '@/dev/servers/client';
-import { getSampleLicences, toIssuedLicence } from '@/dev/servers/sampleLicences';
+import { getSampleLicences, convertToIssuedLicence } from '@/dev/servers/sampleLicences';
 
 import { disconnectBackend, getVisibleText, pressButton, signIn, test } from '../support/app';
 import { submitLicenceForm } from '../support/licence';
 
 const samples = getSampleLicences();
-const { stampSeason, verificationCode } = toIssuedLicence(samples.valid);
+const { stampSeason, verificationCode } = convertToIssuedLicence(samples.valid);
 const startYear = Number(stampSeason.slice(0, 4));
 
 /** The mean difference of a colour channel, out of 255, that scaling and compression can cause. */

@@ -5,7 +5,7 @@ import { adminFirestore, seedAnglerAccount, seedNewAccount, writeUserDocuments }
 import { createLicence, injectError, resetFaults, revokeLicence } from '@/dev/servers/client';
 import {
   getSampleLicences,
-  toIssuedLicence,
+  convertToIssuedLicence,
   type LicenceRecord,
 } from '@/dev/servers/sampleLicences';
 import { PORTS } from '@/dev/stackConfig';
@@ -44,7 +44,11 @@ async function captureHomeAndLicence(page: Page, name: string) {
 /** Replaces the account's licences on the server, and waits until the phone has the same ones. */
 async function replaceLicences(page: Page, userId: string, records: LicenceRecord[]) {
   const fetchedAt = new Date().toISOString();
-  const licences = records.map((record) => ({ ...toIssuedLicence(record), userId, fetchedAt }));
+  const licences = records.map((record) => ({
+    ...convertToIssuedLicence(record),
+    userId,
+    fetchedAt,
+  }));
   const path = `users/${userId}/licences`;
   await adminFirestore.recursiveDelete(adminFirestore.collection(path));
   await writeUserDocuments(userId, { licences });

@@ -33,7 +33,7 @@ const segments = centrelines.flatMap(({ vertices }) =>
 
 export function drawCentrelines(viewport: Viewport, color: string, extraWidth = 0): string {
   const projectVertex = ([longitude, latitude]: CentrelineVertex) =>
-    viewport.project([longitude, latitude]);
+    viewport.projectToPixel([longitude, latitude]);
   const elements = segments.map((segment) => {
     const [[, , widthMetres]] = segment;
     const width = widthMetres / viewport.metresPerPoint + extraWidth;

@@ -25,7 +25,7 @@ function createIslandRequest(
   { viewport, raster }: LabelContext,
   island: NamedPosition,
 ): MapLabelRequest {
-  const origin = viewport.project(island.position);
+  const origin = viewport.projectToPixel(island.position);
   const searchSize = ISLAND_SEARCH_METRES / viewport.metresPerPoint;
   const centers = sampleBox(createSquareBox(origin, searchSize), 7, 7);
   const names = [island.name, island.name.replace(/Island$/, 'I.')];
@@ -51,7 +51,7 @@ export function createRegionRequests({ viewport, raster }: LabelContext): MapLab
   return regions.map(({ name, positions }) => {
     const text = outlineText(name.toUpperCase(), REGION_STYLE);
     const candidates = positions
-      .map((position) => createCenteredLabel(text, viewport.project(position)))
+      .map((position) => createCenteredLabel(text, viewport.projectToPixel(position)))
       .filter(({ box }) => raster.getCoverage(padBox(box, 3), [LAND_ID]) >= MIN_LAND_COVERAGE);
     return { id: name, candidates };
   });

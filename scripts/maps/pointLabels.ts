@@ -35,7 +35,10 @@ export interface RankedRequests {
 }
 
 function isNearArea(context: LabelContext, { position }: PointOfInterest): boolean {
-  const searchBox = createSquareBox(context.viewport.project(position), 2 * MAX_AREA_DISTANCE);
+  const searchBox = createSquareBox(
+    context.viewport.projectToPixel(position),
+    2 * MAX_AREA_DISTANCE,
+  );
   return (
     booleanPointInPolygon(position, context.area) ||
     context.raster.getCoverage(searchBox, context.subareaIds) > 0
@@ -66,7 +69,7 @@ function createAdjacentLabels(
   { name, position }: PointOfInterest,
   style: TextStyle,
 ): MapLabel[] {
-  const point = context.viewport.project(position);
+  const point = context.viewport.projectToPixel(position);
   const radius = style.fontSize * MARKER_RADIUS_EM;
   return sortByBackground(context, createMarkerLabels(outlineText(name, style), point, radius));
 }
@@ -74,7 +77,7 @@ function createAdjacentLabels(
 /** Unobstructed candidates in MAJOR_LANDMARK_STYLE: adjacent ones, then ones with a leader line. */
 function createCompactLabels(context: LabelContext, feature: PointOfInterest): MapLabel[] {
   const text = outlineText(feature.name, MAJOR_LANDMARK_STYLE);
-  const point = context.viewport.project(feature.position);
+  const point = context.viewport.projectToPixel(feature.position);
   return [
     ...createAdjacentLabels(context, feature, MAJOR_LANDMARK_STYLE),
     ...LEADER_LENGTHS.flatMap((length) =>
@@ -97,7 +100,7 @@ export function createTownRequests(context: LabelContext): RankedRequests {
       }
       continue;
     }
-    const reservedBox = createSquareBox(viewport.project(town.position), 4);
+    const reservedBox = createSquareBox(viewport.projectToPixel(town.position), 4);
     const fallbackLabels = [...labels, ...createCompactLabels(context, town)];
     if (town.isMajor) {
       const majorLabels = createAdjacentLabels(context, town, MAJOR_TOWN_STYLE).filter(
@@ -116,9 +119,9 @@ function selectLandmarks(context: LabelContext): PointOfInterest[] {
   const { viewport } = context;
   const selected: PointOfInterest[] = [];
   for (const landmark of landmarks.filter((feature) => isNearArea(context, feature))) {
-    const point = viewport.project(landmark.position);
+    const point = viewport.projectToPixel(landmark.position);
     const distances = selected.map(({ position }) =>
-      getDistance(viewport.project(position), point),
+      getDistance(viewport.projectToPixel(position), point),
     );
     if (Math.min(...distances) >= MIN_LANDMARK_SPACING) selected.push(landmark);
   }

@@ -15,7 +15,7 @@ export interface Bounds {
 
 /** A Web Mercator canvas. */
 export interface Viewport extends Size {
-  project(position: Position): Point;
+  projectToPixel(position: Position): Point;
   unproject(point: Point): Position;
   contains(position: Position): boolean;
   getPathData(geometry: GeoPermissibleObjects): string;
@@ -52,13 +52,13 @@ export function createViewport(bounds: Bounds, height: number, fillRatio: number
   const mercator = geoMercator()
     .scale(scale)
     .translate([MAP_WIDTH / 2 - extent.center[0] * scale, height / 2 - extent.center[1] * scale]);
-  const project = (position: Position) => mercator(position) as Point;
+  const projectToPixel = (position: Position) => mercator(position) as Point;
 
   // A planar transform keeps legal lines as rhumb lines and is independent of ring winding order.
   const pathGenerator = geoPath(
     geoTransform({
       point(longitude, latitude) {
-        this.stream.point(...project([longitude, latitude]));
+        this.stream.point(...projectToPixel([longitude, latitude]));
       },
     }),
   ).digits(2);
@@ -66,10 +66,10 @@ export function createViewport(bounds: Bounds, height: number, fillRatio: number
   return {
     width: MAP_WIDTH,
     height,
-    project,
+    projectToPixel,
     unproject: (point) => mercator.invert?.(point) as Position,
     contains(position) {
-      const [x, y] = project(position);
+      const [x, y] = projectToPixel(position);
       return x >= 0 && x <= MAP_WIDTH && y >= 0 && y <= height;
     },
     getPathData: (geometry) => pathGenerator(geometry) ?? '',

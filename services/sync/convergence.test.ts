@@ -121,7 +121,7 @@ async function deliverMessages(phone, messageCount) {
 }
 
 /** Defines a command that runs on one of the items that `listItems` returns, if there are any. */
-const withItem = (listItems, run) => (simulation, phone, index) => {
+const createItemAction = (listItems, run) => (simulation, phone, index) => {
   const item = selectItem(listItems(phone), index);
   return item && run(simulation, phone, item);
 };
@@ -129,31 +129,31 @@ const withItem = (listItems, run) => (simulation, phone, index) => {
 const editCommands = {
   createTrip: (simulation, phone) =>
     phone.saveTrip(buildTrip({ id: simulation.createId(), areaId: createToken(simulation) })),
-  editTrip: withItem(listEditableTrips, (simulation, phone, trip) => {
+  editTrip: createItemAction(listEditableTrips, (simulation, phone, trip) => {
     releaseVersions(simulation, [trip]);
     return phone.saveTrip({ ...trip, areaId: createToken(simulation) });
   }),
-  deleteTrip: withItem(listEditableTrips, (simulation, phone, { id }) => {
+  deleteTrip: createItemAction(listEditableTrips, (simulation, phone, { id }) => {
     releaseRecord(simulation, phone, id);
     return phone.deleteTrip(id);
   }),
-  createCatch: withItem(listEditableTrips, async (simulation, phone, trip) => {
+  createCatch: createItemAction(listEditableTrips, async (simulation, phone, trip) => {
     const id = simulation.createId();
     const photoKey = await createPhoto(simulation, phone);
     await phone.saveCatch(
       buildCatch({ id, tripId: trip.id, speciesId: id, notes: createToken(simulation), photoKey }),
     );
   }),
-  editCatch: withItem(listEditableCatches, (simulation, phone, version) => {
+  editCatch: createItemAction(listEditableCatches, (simulation, phone, version) => {
     simulation.expectedTokens.delete(version.notes);
     return phone.saveCatch({ ...version, notes: createToken(simulation) });
   }),
-  replacePhoto: withItem(listEditableCatches, async (simulation, phone, version) => {
+  replacePhoto: createItemAction(listEditableCatches, async (simulation, phone, version) => {
     releaseVersions(simulation, [version]);
     const photoKey = await createPhoto(simulation, phone);
     await phone.saveCatch({ ...version, notes: createToken(simulation), photoKey });
   }),
-  deleteCatch: withItem(listEditableCatches, (simulation, phone, { id }) => {
+  deleteCatch: createItemAction(listEditableCatches, (simulation, phone, { id }) => {
     releaseRecord(simulation, phone, id);
     return phone.deleteCatch(id);
   }),
@@ -169,23 +169,23 @@ const listOrphanConflicts = (phone) =>
   phone.listConflicts().filter((conflicts) => conflicts.orphanedCatches.length > 0);
 
 const conflictCommands = {
-  keepCurrentVersion: withItem(listVersionConflicts, (simulation, phone, conflict) => {
+  keepCurrentVersion: createItemAction(listVersionConflicts, (simulation, phone, conflict) => {
     releaseVersions(simulation, [conflict.other]);
     return phone.keepCurrentVersion(conflict);
   }),
-  restoreOtherVersion: withItem(listRestorableConflicts, (simulation, phone, conflict) => {
+  restoreOtherVersion: createItemAction(listRestorableConflicts, (simulation, phone, conflict) => {
     if (isLive(conflict.other)) releaseVersions(simulation, [conflict.current]);
     else releaseRecord(simulation, phone, conflict.other.id);
     return phone.restoreOtherVersion(conflict);
   }),
-  moveOrphanedCatches: withItem(
+  moveOrphanedCatches: createItemAction(
     listOrphanConflicts,
     (simulation, phone, { trip, orphanedCatches }) => {
       simulation.movedSpeciesIds.push(...orphanedCatches.map(({ speciesId }) => speciesId));
       return phone.moveOrphanedCatches(trip.id);
     },
   ),
-  discardOrphanedCatches: withItem(listOrphanConflicts, (simulation, phone, { trip }) => {
+  discardOrphanedCatches: createItemAction(listOrphanConflicts, (simulation, phone, { trip }) => {
     releaseVersions(simulation, listOrphans(phone, trip));
     return phone.discardOrphanedCatches(trip.id);
   }),

@@ -19,7 +19,7 @@ function describeWind(position: Position, epochMs: number): string {
   return `${direction} ${speedKn - 5} to ${speedKn + 5} knots`;
 }
 
-function forecastLocation(
+function buildLocationForecast(
   position: Position,
   issuedAtMs: number,
 ): { weatherCondition: object; events: object[] } {
@@ -53,7 +53,7 @@ export function buildMarineFeature(area: MarineArea, issuedAt: Date): object {
       lat: north + (south - north) * fraction,
       lon: west + (east - west) * fraction,
     };
-    return { name: { en: name }, ...forecastLocation(position, issuedAt.getTime()) };
+    return { name: { en: name }, ...buildLocationForecast(position, issuedAt.getTime()) };
   });
   return {
     type: 'Feature',

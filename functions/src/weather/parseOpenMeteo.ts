@@ -25,7 +25,7 @@ const VARIABLES = [
 ] as const;
 
 /** Omits a value that is null or is not in the expected unit. */
-function toConditions(
+function convertToConditions(
   epochSeconds: number,
   values: Record<string, number | null | undefined>,
   units: Record<string, string>,
@@ -42,10 +42,10 @@ function toConditions(
 export function parseConditions(json: unknown): Conditions {
   const { current, current_units, hourly, hourly_units } = responseSchema.parse(json);
   return {
-    current: current && toConditions(current.time, current, current_units),
+    current: current && convertToConditions(current.time, current, current_units),
     hourly: hourly.time.map((time, index) => {
       const values = mapValues(hourly, (series) => series[index]);
-      return toConditions(time, values, hourly_units);
+      return convertToConditions(time, values, hourly_units);
     }),
   };
 }
