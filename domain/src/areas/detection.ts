@@ -2,7 +2,13 @@ import type { PolygonGeometry, Position, PositionFix } from '../common';
 import { memoizeByIdentity } from '../common/memoize';
 import type { Content } from '../content';
 import type { FishingLocation } from '../logbook';
-import { containsPosition, measureProximity } from './polygons';
+import {
+  containsPosition,
+  doBoxesOverlap,
+  getBoundingBox,
+  getSearchBox,
+  measureProximity,
+} from './polygons';
 
 /** The error of the simplified boundaries. */
 const BOUNDARY_TOLERANCE_M = 100;
@@ -40,9 +46,12 @@ function findLocationsWithin(
   position: Position,
   radiusM: number,
 ): FishingLocation[] {
+  const radiusKm = radiusM / 1000;
+  const searchBox = getSearchBox(position, radiusKm);
   return getLocationPolygons(content)
+    .filter(({ polygon }) => doBoxesOverlap(getBoundingBox(polygon), searchBox))
     .flatMap(({ location, polygon }) => {
-      const proximity = measureProximity([polygon], position, radiusM / 1000);
+      const proximity = measureProximity([polygon], position, radiusKm);
       return proximity ? [{ location, distanceKm: proximity.distanceKm }] : [];
     })
     .sort((first, second) => first.distanceKm - second.distanceKm)

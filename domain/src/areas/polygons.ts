@@ -45,6 +45,11 @@ export function getMedianVertex(polygons: PolygonGeometry[]): Position {
   return { lat: medianBy(vertices, ([, lat]) => lat), lon: medianBy(vertices, ([lon]) => lon) };
 }
 
+/** Returns the box that contains every point within `radiusKm` of `position`. */
+export function getSearchBox({ lat, lon }: Position, radiusKm: number): BBox {
+  return new CheapRuler(lat).bufferPoint([lon, lat], radiusKm);
+}
+
 /** Measures to the nearest of `polygons`. Returns `undefined` when none is within `radiusKm`. */
 export function measureProximity(
   polygons: PolygonGeometry[],
@@ -56,7 +61,7 @@ export function measureProximity(
   }
   const ruler = new CheapRuler(position.lat);
   const origin: Point = [position.lon, position.lat];
-  const searchBox = ruler.bufferPoint(origin, radiusKm);
+  const searchBox = getSearchBox(position, radiusKm);
   const edgeProximities = polygons
     .filter((polygon) => doBoxesOverlap(getBoundingBox(polygon), searchBox))
     .flatMap(getRings)
