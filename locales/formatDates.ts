@@ -47,7 +47,7 @@ export function formatDateRange(start: IsoDate, end: IsoDate | undefined): strin
 
 /** Formats `HH:mm` as "6:12 a.m.". */
 export function formatClockTime(time: ClockTime): string {
-  return format(parseISO(`2000-01-01T${time}`), 'h:mm aaaa');
+  return format(parseISO(`2000-01-01T${time}`), 'h:mm\u00a0aaaa');
 }
 
 /** Formats the time of `instant` in British Columbia, as "6:12 a.m.". */
