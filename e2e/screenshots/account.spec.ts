@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect, test as testWithConsoleErrors } from '@playwright/test';
 
 import { createUniqueEmail } from '@/dev/seed';
 
@@ -44,4 +44,12 @@ test('unknown route', async ({ page }) => {
   await page.goto('/no-such-route');
   await expect(getVisibleText(page, 'That page isn’t here')).toBeVisible();
   await captureScreen(page, 'not-found');
+});
+
+testWithConsoleErrors('failed launch', async ({ page }) => {
+  await page.addInitScript(`Object.defineProperty(Storage.prototype, 'length', {
+    get() { throw new Error('Injected storage failure'); } })`);
+  await page.goto('/');
+  await expect(getVisibleText(page, 'Something went wrong')).toBeVisible();
+  await captureScreen(page, 'error-boundary');
 });

@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { DAY_MS } from '@saltchuck/domain';
 
 import {
   browseWithoutAccount,
@@ -8,6 +9,7 @@ import {
   pickDateTime,
   pressButton,
   setPosition,
+  stallBackend,
   test,
 } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
@@ -89,10 +91,12 @@ test('search, subarea variants and another date', async ({ page }) => {
 test('area detection and offline states', async ({ page }) => {
   await browseWithoutAccount(page);
   await openTab(page, 'Regulations');
-  for (const status of ['notAsked', 'denied', 'noFix'] as const) {
+  for (const status of ['notAsked', 'denied', 'disabled', 'noFix'] as const) {
     await setPosition(page, { status });
     await captureScreen(page, `regulations-${status}`);
   }
+  await setPosition(page, { status: 'located', fix: { lat: 51.05, lon: -114.07, accuracyM: 10 } });
+  await captureScreen(page, 'regulations-outside');
   await setPosition(page, { status: 'located', fix: { lat: 49.22, lon: -123.9, accuracyM: 2200 } });
   await disconnectBackend(page);
   await pressButton(page, 'Offline maps');
@@ -107,4 +111,28 @@ test('area detection and offline states', async ({ page }) => {
   await pressButton(page, 'Open map');
   await expect(getVisibleText(page, 'This map isn’t saved yet')).toBeVisible();
   await captureScreen(page, 'map-offline');
+});
+
+test('first download, pending and failed', async ({ page }) => {
+  await stallBackend(page);
+  await page.goto('/');
+  await pressButton(page, 'Browse without an account');
+  await openTab(page, 'Regulations');
+  await captureScreen(page, 'regulations-loading');
+
+  await disconnectBackend(page);
+  await page.reload();
+  await expect(getVisibleText(page, 'Connect once to get the rules')).toBeVisible();
+  await captureScreen(page, 'regulations-first-download');
+  await openTab(page, 'Home');
+  await captureScreen(page, 'home-first-download');
+});
+
+test('stale content', async ({ page }) => {
+  await browseWithoutAccount(page);
+  await disconnectBackend(page);
+  await page.clock.setSystemTime(Date.now() + 9 * DAY_MS);
+  await page.goto('/area/17?subareaId=17-12');
+  await expect(getVisibleText(page, 'Regulations may be out of date')).toBeVisible();
+  await captureScreen(page, 'area-stale');
 });
