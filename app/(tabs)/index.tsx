@@ -9,6 +9,7 @@ import { QuickActions } from '@/components/home/QuickActions';
 import { HomeLicenceCard } from '@/components/licence/HomeLicenceCard';
 import { NearbyClosures } from '@/components/regulations/NearbyClosures';
 import { SurveyBanner } from '@/components/surveys/SurveyBanner';
+import { Deferred } from '@/components/ui/Deferred';
 import { Screen } from '@/components/ui/Screen';
 import { WeatherStrip } from '@/components/weather/WeatherStrip';
 import { useHolderName } from '@/hooks/useHolderName';
@@ -28,9 +29,11 @@ export default function HomeRoute(): ReactElement {
       {isSignedIn && <SignInRequiredNotice />}
       <StaleContentNotice />
       {isSignedIn && <OverdueGuideLogNotice />}
-      <NearbyClosures />
-      {isSignedIn && <SurveyBanner />}
-      <WeatherStrip />
+      <Deferred>
+        <NearbyClosures />
+        {isSignedIn && <SurveyBanner />}
+        <WeatherStrip />
+      </Deferred>
     </Screen>
   );
 }

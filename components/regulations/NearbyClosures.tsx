@@ -6,7 +6,7 @@ import {
   type PositionFix,
 } from '@saltchuck/domain';
 import { router } from 'expo-router';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
@@ -23,6 +23,7 @@ import { useDeviceStore } from '@/hooks/useStores';
 import { formatDistance } from '@/locales/formatRules';
 
 import { CollapsibleRows } from './CollapsibleRows';
+import { MissingContentNotice } from './MissingContentNotice';
 import { NearbyClosureRow } from './NearbyClosureRow';
 import { POSITION_STYLES, type UndetectedStatus } from './statusStyles';
 
@@ -101,11 +102,11 @@ function NearbyClosureList({ fix }: { fix: PositionFix }): ReactElement {
   );
 }
 
-export function NearbyClosures(): ReactNode {
+export function NearbyClosures(): ReactElement {
   const { t } = useTranslation();
   const content = useOptionalContent();
   const position = useDeviceStore('location', (state) => state.position);
-  if (!content) return null;
+  if (!content) return <MissingContentNotice />;
 
   return (
     <Section

@@ -1,6 +1,6 @@
 import { useDeferredValue, type ReactNode } from 'react';
 
-/** Mounts `children` in a background render after the first, for content that starts off screen. */
+/** Mounts `children` in a background render after the first, so that the content above shows sooner. */
 export function Deferred({ children }: { children: ReactNode }): ReactNode {
   const isMounted = useDeferredValue(true, false);
   return isMounted && children;

@@ -127,6 +127,14 @@ describe('area list', () => {
 
     expectText('Connect once to get the rules');
   });
+
+  it('says on Home that closures are unknown before the first download', async () => {
+    await renderApp('/', { network: 'offline' });
+
+    await pressControl('Browse without an account');
+
+    expectText('Closures can’t be checked yet');
+  });
 });
 
 describe('area detection', () => {
