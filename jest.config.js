@@ -46,7 +46,11 @@ function createPhoneProject(platform, directories) {
 const PLATFORM_DEPENDENT_DIRECTORIES = ['components', 'services/device', 'tests/screens'];
 
 module.exports = {
-  testTimeout: 120_000,
+  // With an empty cache, the first screen test transforms the whole app.
+  testTimeout: 300_000,
+  // The default leaves one core idle, which is half of a 2-core machine.
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...nodeOptions,
