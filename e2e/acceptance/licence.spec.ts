@@ -80,7 +80,10 @@ test('acceptance 2: an offline cold start shows the full licence and fetchedAt',
 }) => {
   await addLicence(page, samples.valid);
   await expectFullLicence(page);
-  const fetchedAtText = await getVisibleText(page, /^Checked \w+, \d+:\d\d [ap]\.m\.$/).innerText();
+  const fetchedAtText = await getVisibleText(
+    page,
+    /^Checked \w+, \d+:\d\d\s[ap]\.m\.$/,
+  ).innerText();
 
   await disconnectBackend(page);
   await page.goto('/');
