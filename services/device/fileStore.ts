@@ -1,5 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+/** Where expo-image-picker, expo-image-manipulator and expo-print write, in the cache directory. */
+const TEMPORARY_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator', 'Print'];
+
 interface StoredFile {
   name: string;
   uri: string;
@@ -21,6 +24,8 @@ export interface FileStore {
   importFile(key: string, sourceUri: string): Promise<string>;
   deleteFile(key: string): Promise<void>;
   deleteDirectory(directoryKey: string): Promise<void>;
+  /** Deletes the photos and PDFs that native modules left. Absent without a cache directory. */
+  deleteTemporaryFiles?(modifiedBeforeMs: number): Promise<void>;
 }
 
 function findFile(key: string): File | undefined {
@@ -42,6 +47,15 @@ async function writeBytes(key: string, bytes: Uint8Array): Promise<string> {
   return destinationFile.uri;
 }
 
+async function deleteTemporaryFiles(modifiedBeforeMs: number): Promise<void> {
+  const entries = TEMPORARY_DIRECTORY_NAMES.map((name) => new Directory(Paths.cache, name)).flatMap(
+    (directory) => (directory.exists ? directory.list() : []),
+  );
+  for (const entry of entries) {
+    if (entry instanceof File && (entry.lastModified ?? 0) < modifiedBeforeMs) entry.delete();
+  }
+}
+
 export const documentFileStore: FileStore = {
   getUri: async (key) => findFile(key)?.uri,
   listFiles: async (key) =>
@@ -51,4 +65,5 @@ export const documentFileStore: FileStore = {
   importFile: async (key, sourceUri) => writeBytes(key, await new File(sourceUri).bytes()),
   deleteFile: async (key) => findFile(key)?.delete(),
   deleteDirectory: async (key) => findDirectory(key)?.delete(),
+  deleteTemporaryFiles,
 };
