@@ -3,13 +3,14 @@ import {
   applyCatchEdit,
   applyTripDeletion,
   applyTripEdit,
-  buildTripForOrphans,
   clearOrphans,
+  copyOrphans,
+  deriveMovedId,
   findCatchRecord,
   getConflictTripId,
   keepCurrentVersion,
   queueEditPhotoTasks,
-  removeMovedOrphans,
+  removeOrphans,
   restoreOtherVersion,
   type CatchFields,
   type IsoInstant,
@@ -39,7 +40,7 @@ export interface LogbookEditor {
 }
 
 export function createLogbookEditor(
-  { userId, repository, createId }: Pick<SyncContext, 'userId' | 'repository' | 'createId'>,
+  { userId, repository }: Pick<SyncContext, 'userId' | 'repository' | 'createId'>,
   onEdit: () => void,
 ): LogbookEditor {
   async function editEntry(
@@ -54,6 +55,17 @@ export function createLogbookEditor(
 
   function findTripId(catchId: string): string | undefined {
     return repository.listEntries().find((entry) => findCatchRecord(entry, catchId))?.tripId;
+  }
+
+  // The target is written first, so that an interruption between the writes loses nothing.
+  async function moveOrphans(tripId: string): Promise<void> {
+    const source = repository.getEntry(tripId);
+    if (source.orphanedCatches.length === 0) return;
+    const targetTripId = deriveMovedId(tripId);
+    await editEntry(targetTripId, (target, now) => copyOrphans(source, target, now));
+    await editEntry(tripId, (entry) => removeOrphans(entry, source.orphanedCatches));
+    // The trip of an earlier move can itself be deleted or submitted.
+    await moveOrphans(targetTripId);
   }
 
   return {
@@ -89,19 +101,7 @@ export function createLogbookEditor(
         restoreOtherVersion(entry, conflict, now),
       ),
 
-    // The new trip is written first, so that an interruption between the writes loses nothing.
-    moveOrphanedCatches: limitAsync(async (tripId: string) => {
-      const now = new Date().toISOString();
-      const newEntry = buildTripForOrphans(
-        repository.getEntry(tripId),
-        repository.listEntries(),
-        createId,
-        now,
-      );
-      if (newEntry) await editEntry(newEntry.tripId, () => newEntry);
-      await editEntry(tripId, (entry) => removeMovedOrphans(entry, repository.listEntries()));
-    }, 1),
-
+    moveOrphanedCatches: limitAsync(moveOrphans, 1),
     discardOrphanedCatches: (tripId) => editEntry(tripId, clearOrphans),
   };
 }

@@ -88,7 +88,7 @@ function restoreTripVersion(entry: TripEntry, version: TripVersion, now: IsoInst
   if (!isLive(version)) return entry.deletedTrip ? entry : applyTripDeletion(entry, now);
   const record = editRecord(entry.trip, { ...version, updatedAt: now });
   const restoredEntry = clearOrphans(setTripRecord(entry, record));
-  return attachOrphans(restoredEntry, entry.orphanedCatches, (catchId) => catchId, now);
+  return attachOrphans(restoredEntry, entry.orphanedCatches, now);
 }
 
 function restoreCatchVersion(entry: TripEntry, version: CatchVersion, now: IsoInstant): TripEntry {

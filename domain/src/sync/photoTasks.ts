@@ -5,7 +5,7 @@ import { listVersions } from './records';
 import type { CatchVersion, PhotoTask, TripEntry } from './schemas';
 import { getPhotoKey } from './versions';
 
-function listPhotoKeys(versions: CatchVersion[]): string[] {
+export function listPhotoKeys(versions: CatchVersion[]): string[] {
   return versions.map(getPhotoKey).filter((photoKey) => photoKey !== undefined);
 }
 

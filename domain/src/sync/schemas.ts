@@ -72,7 +72,5 @@ export const tripEntrySchema = z.object({
   deletedTrip: tripDocumentSchema.optional(),
   /** Local to the phone, so that a failed submission cannot conflict with an edit. */
   hasSubmitFailed: z.boolean().optional(),
-  /** The orphans that were moved into this trip, each as `<id>@<updatedAt>`. */
-  movedOrphanKeys: z.array(z.string()).optional(),
 });
 export type TripEntry = z.infer<typeof tripEntrySchema>;
