@@ -30,7 +30,7 @@ describe('getWeather', () => {
       synopsis: expect.stringMatching(/^At .* frontal system/),
       synopsisIssued: weather.marineForecast.issuedAt,
     });
-    expect(weather.hourly).toHaveLength(48);
+    expect(weather.hourly).toHaveLength(49);
   });
 
   it('serves another position in the grid cell from the cache for 15 minutes', async () => {
@@ -53,7 +53,7 @@ describe('getWeather', () => {
     const weather = await getWeather();
 
     expect(weather).not.toHaveProperty('warnings');
-    expect(weather.hourly).toHaveLength(48);
+    expect(weather.hourly).toHaveLength(49);
     expect(await readCacheTtlMinutes()).toBe(1);
   });
 

@@ -15,6 +15,18 @@ describe('getOutlook', () => {
     expect(getOutlook(weather, new Date('2026-08-15T17:00:00Z')).present.windKn).toBe(14);
   });
 
+  it.each([
+    ['2026-08-15T16:59:00Z', '2026-08-17T15:00:00.000Z'],
+    ['2026-08-15T17:01:00Z', '2026-08-17T16:00:00.000Z'],
+  ])('returns 48 of 49 fetched hours at %s', (now, expectedLastTime) => {
+    const hourly = [...weather.hourly, { time: '2026-08-17T16:00:00.000Z' }];
+
+    const { hours } = getOutlook({ ...weather, hourly }, new Date(now));
+
+    expect(hours).toHaveLength(48);
+    expect(hours.at(-1).time).toBe(expectedLastTime);
+  });
+
   it('drops the past hours of a 20-hour-old forecast', () => {
     const { hours } = getOutlook(weather, new Date('2026-08-16T12:20:00Z'));
 

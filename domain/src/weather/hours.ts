@@ -4,6 +4,8 @@ import type { HourlyConditions, Weather } from './schemas';
 /** The lower bound of Environment Canada's strong wind warning. */
 export const STRONG_WIND_KN = 20;
 
+export const OUTLOOK_HOUR_COUNT = 48;
+
 export type Outlook =
   | {
       type: 'available';
@@ -24,7 +26,7 @@ export function listRemainingHours(hours: HourlyConditions[], now: Date): Hourly
 
 /** Drops past hours. `current` overrides the present hour's forecast only during its own hour. */
 export function getOutlook({ current, hourly }: Weather, now: Date): Outlook {
-  const hours = listRemainingHours(hourly, now);
+  const hours = listRemainingHours(hourly, now).slice(0, OUTLOOK_HOUR_COUNT);
   const [firstHour, ...laterHours] = hours;
   if (!firstHour) return { type: hourly.length > 0 ? 'expired' : 'unavailable' };
   if (getHourOffset(firstHour.time, now) > 0) return { type: 'available', hours };

@@ -1,4 +1,4 @@
-import type { Position } from '@saltchuck/domain';
+import { OUTLOOK_HOUR_COUNT, type Position } from '@saltchuck/domain';
 
 import {
   environmentCanadaUrl,
@@ -20,7 +20,8 @@ function getOpenMeteoQuery({ lat, lon }: Position): Record<string, string | numb
   return {
     latitude: lat,
     longitude: lon,
-    forecast_hours: 48,
+    // The first hour can end while the response is cached on the server or the phone.
+    forecast_hours: OUTLOOK_HOUR_COUNT + 1,
     cell_selection: 'sea',
     timeformat: 'unixtime',
   };
