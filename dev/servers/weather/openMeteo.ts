@@ -32,7 +32,7 @@ function getForecast(request: Request): Reply {
     return { status: 400, body: { error: true, reason: z.prettifyError(query.error) } };
 
   const { latitude, longitude, current, hourly, forecast_hours } = query.data;
-  const getValue = (name: keyof typeof UNITS, epochSeconds: number): number =>
+  const getValue = (name: keyof typeof UNITS, epochSeconds: number): number | null =>
     simulateWeather({ lat: latitude, lon: longitude }, epochSeconds * 1000)[name];
   const currentTime = getIntervalStart(CURRENT_INTERVAL_SECONDS);
   const firstHour = getIntervalStart(HOUR_SECONDS);

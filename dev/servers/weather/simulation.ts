@@ -1,5 +1,8 @@
-import { DAY_MS, HOUR_MS, type Position } from '@saltchuck/domain';
+import { DAY_MS, HOUR_MS, measureProximity, type Position } from '@saltchuck/domain';
+import { buildRectangle } from '@saltchuck/domain/testing';
 import { clamp, round } from 'es-toolkit/math';
+
+import { MARINE_AREAS } from './marineAreas';
 
 /** Open-Meteo's variable names, each with the unit that `simulateWeather` returns it in. */
 export const UNITS = {
@@ -12,7 +15,13 @@ export const UNITS = {
   wave_height: 'm',
 };
 
-type SimulatedWeather = Record<keyof typeof UNITS, number>;
+interface SimulatedWeather extends Record<Exclude<keyof typeof UNITS, 'wave_height'>, number> {
+  /** Null inland, as in Open-Meteo's responses. */
+  wave_height: number | null;
+}
+
+const SEA_POLYGONS = MARINE_AREAS.map(({ bounds }) => buildRectangle(bounds));
+const MAX_SEA_DISTANCE_KM = 50;
 
 const WMO_CODES = { mainlyClear: 1, partlyCloudy: 2, overcast: 3, slightRain: 61 };
 
@@ -38,6 +47,7 @@ export function simulateWeather({ lat, lon }: Position, epochMs: number): Simula
   const variation = sampleSine(epochMs, 7 * HOUR_MS, lat * 9);
   const windKn = (12 + 7 * frontStrength + 2 * dailyCycle + variation) * (1 + 0.7 * exposure);
   const precipitation = round(Math.max(0, frontStrength - 0.6) * 4, 1);
+  const isInland = !measureProximity(SEA_POLYGONS, { lat, lon }, MAX_SEA_DISTANCE_KM);
   return {
     temperature_2m: round(11 + 6 * annualCycle + 2 * dailyCycle - 0.6 * (lat - 49), 1),
     weather_code: getWeatherCode(frontStrength, precipitation),
@@ -45,6 +55,6 @@ export function simulateWeather({ lat, lon }: Position, epochMs: number): Simula
     wind_gusts_10m: round(windKn * 1.3 + 2, 1),
     wind_direction_10m: Math.round(225 - 90 * clamp(3 * frontStrength, -1, 1) + 8 * variation),
     precipitation,
-    wave_height: round(0.04 * windKn + 1.5 * exposure, 2),
+    wave_height: isInland ? null : round(0.04 * windKn + 1.5 * exposure, 2),
   };
 }
