@@ -3,6 +3,15 @@ import * as logger from 'firebase-functions/logger';
 import { upstreamTimeoutMs } from './parameters';
 import { createRefusal } from './refusals';
 
+/** Omits a message that quotes the response, which can echo personal data from the request. */
+function describeError(error: unknown): string {
+  if (error instanceof SyntaxError) return 'Response body is not JSON';
+  if (error instanceof Error && 'responseCode' in error) {
+    return `Unexpected SMTP status ${error.responseCode}`;
+  }
+  return String(error);
+}
+
 /** Runs `sendRequest` with a timeout, and turns any failure into `upstreamUnavailable`. */
 export async function callUpstream<Result>(
   serviceName: string,
@@ -11,9 +20,7 @@ export async function callUpstream<Result>(
   try {
     return await sendRequest(AbortSignal.timeout(upstreamTimeoutMs.value()));
   } catch (error) {
-    // A SyntaxError quotes the response body, which can echo personal data from the request.
-    const cause = error instanceof SyntaxError ? 'Response body is not JSON' : String(error);
-    logger.warn(`Request to ${serviceName} failed`, { cause });
+    logger.warn(`Request to ${serviceName} failed`, { cause: describeError(error) });
     throw createRefusal('upstreamUnavailable', `Request to ${serviceName} failed`);
   }
 }
