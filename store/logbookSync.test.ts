@@ -1,24 +1,19 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { buildCatch, buildTrip, buildUuid } from '@saltchuck/domain/testing';
 
 import { launchLogbook } from '@/tests/support/launchLogbook';
 import { logbookServer } from '@/tests/support/logbookServer';
 import { seedLogbook } from '@/tests/support/seedLogbook';
 
-const { id: CATCH_ID, tripId: TRIP_ID } = buildCatch();
-const EARLIER = '2026-08-15T17:00:00.000Z';
-const NOW = '2026-08-15T18:00:00.000Z';
-const LATER = '2026-08-15T19:00:00.000Z';
-
-const readServerCatches = () => logbookServer.remote.readLogbook('user-1').catches;
-const writeToServer = (logbook) => logbookServer.remote.writeLogbook('user-1', logbook);
-
-function deleteTripOnServer(deletedAt) {
-  writeToServer({
-    trips: [{ id: TRIP_ID, userId: 'user-1', updatedAt: deletedAt, deletedAt }],
-    catches: [{ id: CATCH_ID, tripId: TRIP_ID, updatedAt: deletedAt, deletedAt }],
-  });
-}
+import {
+  CATCH_ID,
+  deleteTripOnServer,
+  EARLIER,
+  listSpeciesIds,
+  NOW,
+  readServerCatches,
+  TRIP_ID,
+  writeToServer,
+} from './testing/serverLogbook';
 
 /** Runs `callback` after the next transaction commits and before its response arrives. */
 function interceptResponse(callback) {
@@ -42,7 +37,6 @@ beforeEach(async () => {
 
 const saveNewCoho = () =>
   getLogbook().saveCatch(buildCatch({ id: buildUuid(1002), speciesId: 'coho' }));
-const listSpeciesIds = (catches) => catches.map(({ speciesId }) => speciesId).sort();
 
 describe('sync', () => {
   it('stores one record without a conflict when the response to a push is lost', async () => {
@@ -147,124 +141,3 @@ describe('sync', () => {
     expect(attemptSeconds).toEqual([0, 5, 15, 35, 75, 155, 315, 615, 915]);
   });
 });
-
-describe('version conflicts', () => {
-  async function createCountConflict(serverUpdatedAt) {
-    await getLogbook().saveCatch(buildCatch({ count: 2 }));
-    writeToServer({ catches: [buildCatch({ count: 3, updatedAt: serverUpdatedAt })] });
-    await reconnectNetwork();
-    return getLogbook().conflictsByTripId[TRIP_ID].versionConflicts[0];
-  }
-
-  it.each([
-    [EARLIER, 2, 3],
-    [NOW, 3, 2],
-    [LATER, 3, 2],
-  ])(
-    'with server updatedAt %s, keeps count %i and flags count %i',
-    async (serverUpdatedAt, currentCount, otherCount) => {
-      const conflict = await createCountConflict(serverUpdatedAt);
-
-      expect(conflict).toMatchObject({
-        current: { count: currentCount },
-        other: { count: otherCount },
-      });
-      expect(readServerCatches()).toMatchObject([{ count: currentCount }]);
-      expect(getLogbook().trips).toMatchObject([{ syncState: 'conflict' }]);
-    },
-  );
-
-  it.each([
-    ['keepCurrentVersion', 3],
-    ['restoreOtherVersion', 2],
-  ])('%s clears the flag and leaves count %i on the server', async (actionName, count) => {
-    const conflict = await createCountConflict(LATER);
-
-    await getLogbook()[actionName](conflict);
-    await getLogbook().refresh();
-
-    expect(readServerCatches()).toMatchObject([{ count }]);
-    expect(getLogbook().trips).toMatchObject([{ syncState: 'synced' }]);
-  });
-
-  it('keeps the catches when an edit of the trip is newer than its deletion', async () => {
-    await getLogbook().saveTrip(buildTrip({ anglers: 2 }));
-    deleteTripOnServer(EARLIER);
-
-    await reconnectNetwork();
-
-    expect(getLogbook().trips).toMatchObject([{ anglers: 2, syncState: 'conflict' }]);
-    expect(listSpeciesIds(readServerCatches())).toEqual(['chinook']);
-  });
-
-  it('restores a deleted trip with its catches', async () => {
-    await getLogbook().saveTrip(buildTrip({ anglers: 2 }));
-    deleteTripOnServer(LATER);
-    await reconnectNetwork();
-
-    await getLogbook().restoreOtherVersion(
-      getLogbook().conflictsByTripId[TRIP_ID].versionConflicts[0],
-    );
-    await getLogbook().refresh();
-
-    expect(getLogbook().trips).toMatchObject([{ anglers: 2, syncState: 'synced' }]);
-    expect(listSpeciesIds(readServerCatches())).toEqual(['chinook']);
-  });
-});
-
-describe.each([
-  ['deleted', () => deleteTripOnServer(LATER), []],
-  [
-    'submitted',
-    () => writeToServer({ trips: [buildTrip({ guideStatus: 'submitted', submittedAt: LATER })] }),
-    ['chinook'],
-  ],
-])(
-  'unsynced catch on a trip that was %s elsewhere',
-  (tripStatus, changeServerTrip, remainingSpeciesIds) => {
-    beforeEach(async () => {
-      await saveNewCoho();
-      changeServerTrip();
-      await reconnectNetwork();
-    });
-
-    it('is a conflict that survives a restart', async () => {
-      const { conflictsByTripId, catches, hasUnsyncedChanges } = (
-        await launchLogbook()
-      ).getLogbook();
-
-      expect(conflictsByTripId[TRIP_ID]).toMatchObject({
-        tripStatus,
-        versionConflicts: [],
-        orphanedCatches: [{ speciesId: 'coho' }],
-      });
-      expect(listSpeciesIds(catches)).toEqual(remainingSpeciesIds);
-      expect(hasUnsyncedChanges()).toBe(true);
-    });
-
-    it('moves to one new trip, also when the move is interrupted and repeated', async () => {
-      const setItem = jest.mocked(AsyncStorage.setItem);
-      const writeItem = setItem.getMockImplementation();
-      await setItem.withImplementation(
-        (key, text) =>
-          key.endsWith(TRIP_ID) ? Promise.reject(new Error('SQLITE_FULL')) : writeItem(key, text),
-        () => expect(getLogbook().moveOrphanedCatches(TRIP_ID)).rejects.toThrow('SQLITE_FULL'),
-      );
-
-      await getLogbook().moveOrphanedCatches(TRIP_ID);
-      await getLogbook().refresh();
-
-      expect(getLogbook().trips.filter(({ id }) => id !== TRIP_ID)).toMatchObject([
-        { date: '2026-08-15', areaId: '17', guideStatus: 'draft' },
-      ]);
-      expect(listSpeciesIds(getLogbook().catches)).toEqual([...remainingSpeciesIds, 'coho']);
-      expect(getLogbook().hasUnsyncedChanges()).toBe(false);
-    });
-
-    it('can be discarded', async () => {
-      await getLogbook().discardOrphanedCatches(TRIP_ID);
-
-      expect(getLogbook().conflictsByTripId).toEqual({});
-    });
-  },
-);
