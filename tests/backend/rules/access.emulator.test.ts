@@ -127,6 +127,8 @@ describe('server-only data', () => {
     'contentImages/stamp.webp',
     'deletionRequests/user-1',
     'surveySchedules/2648109357',
+    'certificateBindings/CTAG1234',
+    'rateLimits/document-1',
     'signInCodes/document-1',
     `${USER_PATH}/surveyAnswers/assignment-1`,
     `${PHOTO_PATH}/nested/document-1`,
