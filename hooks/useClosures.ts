@@ -28,12 +28,15 @@ export function useNewClosureCount(closures: Closure[]): number {
   return closures.filter(({ id }) => newClosureIds?.includes(id)).length;
 }
 
-/** Measures from the device to `closures`, nearest first. Empty when the device is far from them. */
-export function useClosureDistances(closures: Closure[]): NearbyClosure[] {
+/** Measures from the device to each of `closures` within `maxDistanceKm`, nearest first. */
+export function useClosureDistances(
+  closures: Closure[],
+  { maxDistanceKm = MAX_DISTANCE_KM } = {},
+): NearbyClosure[] {
   const content = useContent();
   const fix = usePositionFix();
   return useMemo(
-    () => (fix ? measureClosureDistances(content, closures, fix, MAX_DISTANCE_KM) : []),
-    [content, closures, fix],
+    () => (fix ? measureClosureDistances(content, closures, fix, maxDistanceKm) : []),
+    [content, closures, fix, maxDistanceKm],
   );
 }

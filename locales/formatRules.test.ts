@@ -85,9 +85,9 @@ describe('formatClosureExtent', () => {
 
 describe('formatDistance', () => {
   it.each([
-    [0.459, '450 m'],
-    [2.39, '2.3 km'],
-    [15.9, '15 km'],
+    [0.459, '450\u00a0m'],
+    [2.39, '2.3\u00a0km'],
+    [15.9, '15\u00a0km'],
   ])('rounds %d km down to "%s"', (distanceKm, expected) => {
     expect(formatDistance(distanceKm)).toBe(expected);
   });

@@ -124,5 +124,5 @@ export function formatDistanceParts(distanceKm: number): { value: string; unit: 
 /** Formats a distance as "450 m", "2.3 km" or "15 km". */
 export function formatDistance(distanceKm: number): string {
   const { value, unit } = formatDistanceParts(distanceKm);
-  return `${value} ${unit}`;
+  return `${value}\u00a0${unit}`;
 }

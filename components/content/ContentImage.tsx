@@ -9,27 +9,24 @@ interface ContentImageProps {
   imageUrl: string | undefined;
   /** Shown while the picture is not on the phone. */
   placeholderIcon: IconName;
-  /** Omitted for a picture that only decorates the text beside it. */
-  label?: string;
   contentFit?: ImageContentFit;
   /** Sets the size. */
   style: StyleProp<ViewStyle>;
 }
 
+/** Decorative: the text beside it carries the accessible label. */
 export function ContentImage({
   imageUrl,
   placeholderIcon,
-  label = '',
   contentFit = 'contain',
   style,
 }: ContentImageProps): ReactElement {
   const image = useContentImage(imageUrl);
   return (
-    <View aria-hidden={label === ''} style={[styles.frame, style]}>
+    <View aria-hidden style={[styles.frame, style]}>
       {image.status === 'saved' ? (
         <Image
-          accessible
-          accessibilityLabel={label}
+          accessibilityLabel=""
           source={{ uri: image.uri }}
           recyclingKey={image.uri}
           cachePolicy="memory"

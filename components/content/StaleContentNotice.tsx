@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { useNow } from '@/hooks/useClock';
+import { useContentRefresh } from '@/hooks/useContentRefresh';
 import { useDeviceStore } from '@/hooks/useStores';
 import { formatDate } from '@/locales/formatDates';
 
@@ -12,7 +13,8 @@ import { formatDate } from '@/locales/formatDates';
 export function StaleContentNotice(): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
-  const { release, refreshStatus, refresh } = useDeviceStore('content', (state) => state);
+  const refreshContent = useContentRefresh();
+  const { release, refreshStatus } = useDeviceStore('content', (state) => state);
   if (!release || !isContentStale(release.checkedAt, now)) return null;
 
   const checkedDate = getFisheryDate(new Date(release.checkedAt));
@@ -31,7 +33,7 @@ export function StaleContentNotice(): ReactNode {
           color="warning"
           label={t('content.stale.refresh')}
           isDisabled={refreshStatus === 'refreshing'}
-          onPress={refresh}
+          onPress={refreshContent}
         />
       }
     />

@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.row,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
 });

@@ -15,7 +15,7 @@ import { LayerShapes } from './LayerShapes';
 import { getClosureLayer, type MapLayer } from './mapLayers';
 import { PositionDot } from './PositionDot';
 
-const SWATCH_SIZE = { width: 22, height: 16 };
+const SWATCH_SIZE = { width: 20, height: 15 };
 const SWATCH_PATH = 'M2.5 .5h9q2 0 2 2v5q0 2-2 2h-9q-2 0-2-2v-5q0-2 2-2Z';
 const CLOSURE_LAYERS = [
   'closure',
@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     rowGap: spacing.sm,
-    padding: spacing.row,
+    padding: spacing.md,
     paddingRight: 0,
   },
   entry: { minWidth: '50%', maxWidth: '100%', gap: 6 },

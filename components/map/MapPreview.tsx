@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ContentImage } from '@/components/content/ContentImage';
+import { Pill } from '@/components/ui/Pill';
 import type { Size } from '@/components/ui/zoomTransform';
 import { colors } from '@/constants/theme';
 import { useMapImage } from '@/hooks/useMapImage';
@@ -47,12 +48,17 @@ export function MapPreview({
   const image = useMapImage(area);
   if (image.status !== 'saved') {
     return (
-      <ContentImage
-        imageUrl={area.mapThumbnailUrl}
-        placeholderIcon="map-outline"
-        contentFit="cover"
-        style={[styles.frame, size]}
-      />
+      <View style={[styles.frame, styles.centered, size]}>
+        <ContentImage
+          imageUrl={area.mapThumbnailUrl}
+          placeholderIcon="map-outline"
+          contentFit="cover"
+          style={styles.thumbnail}
+        />
+        {image.status === 'unavailable' && (
+          <Pill tone="warning" icon="cloud-off-outline" label={t('map.unavailable.title')} />
+        )}
+      </View>
     );
   }
 
@@ -93,5 +99,8 @@ export function MapPreview({
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden', backgroundColor: colors.mapWater },
+  centered: { alignItems: 'center', justifyContent: 'center' },
+  // Dimmed, because it shows no closures.
+  thumbnail: { position: 'absolute', inset: 0, opacity: 0.3 },
   map: { position: 'absolute' },
 });

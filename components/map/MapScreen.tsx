@@ -1,4 +1,4 @@
-import { getMedianVertex, type Position } from '@saltchuck/domain';
+import { getClosurePolygons, getMedianVertex, type Position } from '@saltchuck/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -39,7 +39,7 @@ export function MapScreen({ area, query, closure }: AreaScreenProps): ReactEleme
         subareaId={query.subareaId}
         date={query.date}
         pin={selectedPosition}
-        focus={closure?.polygon && getMedianVertex([closure.polygon])}
+        focus={closure && getMedianVertex(getClosurePolygons(content, closure))}
         onSelectPosition={(position) => {
           playHaptic('selection');
           setSelectedPosition(position);

@@ -1,15 +1,18 @@
-import { findAggregateLimits, getLimitSubareaIds, type RegulationQuery } from '@saltchuck/domain';
+import { getLimitSubareaIds, type AggregateLimit, type FishingLocation } from '@saltchuck/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconLabel } from '@/components/ui/IconLabel';
-import { useContent } from '@/hooks/useContent';
-import { formatSubareaRanges } from '@/locales/formatRules';
+import { formatSubareaRanges, preventHyphenBreaks } from '@/locales/formatRules';
 
-/** The combined daily limits and the season limits that a species counts toward. */
-export function AggregateLimits({ query }: { query: RegulationQuery }): ReactNode {
+interface AggregateLimitsProps {
+  limits: AggregateLimit[];
+  location: FishingLocation;
+}
+
+export function AggregateLimits({ limits, location }: AggregateLimitsProps): ReactNode {
   const { t } = useTranslation();
-  return findAggregateLimits(useContent(), query).map((limit, index) => {
+  return limits.map((limit, index) => {
     const text = t(
       `regulations.limits.${limit.speciesIds.length > 1 ? 'combined' : 'singleSpecies'}`,
       {
@@ -17,7 +20,7 @@ export function AggregateLimits({ query }: { query: RegulationQuery }): ReactNod
         limit: t(`rules.periods.${limit.period}`, { limit: limit.maxCount }),
       },
     );
-    const subareaIds = query.subareaId ? [] : getLimitSubareaIds(limit, query.areaId);
+    const subareaIds = location.subareaId ? [] : getLimitSubareaIds(limit, location.areaId);
     return (
       <IconLabel
         key={index}
@@ -28,7 +31,7 @@ export function AggregateLimits({ query }: { query: RegulationQuery }): ReactNod
           subareaIds.length > 0
             ? t('regulations.limits.limitInSubareas', {
                 limit: text,
-                subareas: formatSubareaRanges(subareaIds),
+                subareas: preventHyphenBreaks(formatSubareaRanges(subareaIds)),
               })
             : text
         }

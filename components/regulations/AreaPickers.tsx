@@ -10,6 +10,7 @@ import { DateTimeField } from '@/components/ui/DateTimeField';
 import { Notice } from '@/components/ui/Notice';
 import { spacing } from '@/constants/theme';
 import { useToday } from '@/hooks/useClock';
+import { useIsNarrowWindow } from '@/hooks/useHasMinWidth';
 import { useAreaDetection } from '@/hooks/usePosition';
 import { formatRuleDate } from '@/locales/formatRules';
 
@@ -18,8 +19,10 @@ const ALL_SUBAREAS = 'all';
 function SubareaPicker({ area, subareaId }: { area: Area; subareaId?: string }): ReactElement {
   const { t } = useTranslation();
   const detection = useAreaDetection();
+  const isNarrow = useIsNarrowWindow();
   const value = subareaId ?? ALL_SUBAREAS;
   const isDetected = detection?.type === 'certain' && detection.location.subareaId === value;
+  const icon = isDetected ? 'crosshairs-gps' : 'map-marker-outline';
   const formatChoice = (id: string): string =>
     id === ALL_SUBAREAS ? t('regulations.area.allSubareas') : t('names.subarea', { subareaId: id });
   const values = [ALL_SUBAREAS, ...area.subareas.map(({ id }) => id)];
@@ -31,10 +34,7 @@ function SubareaPicker({ area, subareaId }: { area: Area; subareaId?: string }):
       value={value}
       onChange={(id) => router.setParams({ subareaId: id })}
     >
-      <MenuChip
-        icon={isDetected ? 'crosshairs-gps' : 'map-marker-outline'}
-        label={formatChoice(value)}
-      />
+      <MenuChip icon={isNarrow ? undefined : icon} label={formatChoice(value)} />
     </ChoicePicker>
   );
 }
@@ -43,6 +43,7 @@ function SubareaPicker({ area, subareaId }: { area: Area; subareaId?: string }):
 export function AreaPickers({ area, query }: { area: Area; query: LocationQuery }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
+  const isNarrow = useIsNarrowWindow();
   const dateText = formatRuleDate(query.date, today);
   // Without the parameter, the screen follows the clock past midnight.
   const selectDate = (date: string): void => router.setParams({ date: date === today ? '' : date });
@@ -58,7 +59,7 @@ export function AreaPickers({ area, query }: { area: Area; query: LocationQuery 
           valueText={dateText}
           onChange={selectDate}
         >
-          <MenuChip icon="calendar-blank-outline" label={dateText} />
+          <MenuChip icon={isNarrow ? undefined : 'calendar-blank-outline'} label={dateText} />
         </DateTimeField>
       </View>
       {query.date !== today && (

@@ -45,9 +45,12 @@ export const AreaRow = memo(function AreaRow({
       <Row fill wrap gap="xs" style={styles.body}>
         <Column gap="xxs" style={styles.names}>
           <Text variant="headline">{formatLocationNumber(location)}</Text>
-          <Text variant="footnote">
-            {alias ? t('regulations.search.aliasMatch', { name: area.name, alias }) : area.name}
-          </Text>
+          <Text variant="footnote">{area.name}</Text>
+          {alias !== undefined && (
+            <Text variant="footnote" color="textPrimary">
+              {t('regulations.search.aliasMatch', { alias })}
+            </Text>
+          )}
         </Column>
         <Column align="flex-end" gap="xs">
           <NewClosurePill closures={[...current, ...upcoming]} />

@@ -1,29 +1,36 @@
 import type { SpeciesGroup } from '@saltchuck/domain';
+import { groupBy } from 'es-toolkit/array';
 import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SpeciesGroupFilter } from '@/components/content/SpeciesGroupFilter';
 import { StaleContentNotice } from '@/components/content/StaleContentNotice';
 import { Deferred } from '@/components/ui/Deferred';
+import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { useToday } from '@/hooks/useClock';
+import { useClosures } from '@/hooks/useClosures';
 import { useContent } from '@/hooks/useContent';
 import { useSpeciesSummaries } from '@/hooks/useSpeciesSummaries';
 import { formatAreaName } from '@/locales/formatNames';
 
 import { AreaHero } from './AreaHero';
+import { openClosure } from './areaNavigation';
 import { AreaPickers } from './AreaPickers';
 import { AreaScrollView, type AreaScrollHandle } from './AreaScrollView';
-import { ClosureSections, InsideClosureNotices } from './ClosureSections';
+import { ClosureSections } from './ClosureSections';
+import { InsideClosureNotices } from './InsideClosureNotices';
 import { LastUpdated } from './LastUpdated';
 import { LimitsOverview } from './LimitsOverview';
 import type { AreaScreenProps } from './RequireArea';
 import { ScrollTarget } from './ScrollTarget';
-import { SpeciesLimits } from './SpeciesLimits';
-
-/** Keeps the section's title and filter in view above the first species. */
-const SPECIES_SCROLL_MARGIN = 88;
+import { SpeciesGroupCard } from './SpeciesGroupCard';
 
 export function AreaScreen({ area, query, speciesId }: AreaScreenProps): ReactElement {
+  const { t } = useTranslation();
   const content = useContent();
+  const activeClosures = useClosures({ ...query, date: useToday() }).current;
   const entries = useSpeciesSummaries(query);
   const scrollRef = useRef<AreaScrollHandle>(null);
   const limitsRef = useRef<View>(null);
@@ -31,6 +38,8 @@ export function AreaScreen({ area, query, speciesId }: AreaScreenProps): ReactEl
   const [expandedSpeciesId, setExpandedSpeciesId] = useState(speciesId);
   // A new key remounts the target, which scrolls to a species that is already expanded.
   const [scrollTargetKey, setScrollTargetKey] = useState(0);
+  const visibleEntries = entries.filter(({ species }) => !group || species.group === group);
+  const entriesByGroup = groupBy(visibleEntries, ({ species }) => species.group);
 
   function showSpecies(selectedId: string): void {
     setGroup(undefined);
@@ -43,6 +52,12 @@ export function AreaScreen({ area, query, speciesId }: AreaScreenProps): ReactEl
     setExpandedSpeciesId(undefined);
   }
 
+  /** The first species scrolls with the section's title and filter. */
+  function scrollToSpecies(view: View | null): void {
+    const isFirst = visibleEntries[0]?.species.id === expandedSpeciesId;
+    void scrollRef.current?.scrollToView(isFirst ? limitsRef.current : view);
+  }
+
   return (
     <AreaScrollView ref={scrollRef} query={query}>
       <AreaHero area={area} query={query} />
@@ -51,7 +66,10 @@ export function AreaScreen({ area, query, speciesId }: AreaScreenProps): ReactEl
       </Text>
       <AreaPickers area={area} query={query} />
       <StaleContentNotice />
-      <InsideClosureNotices query={query} />
+      <InsideClosureNotices
+        closures={activeClosures.filter(({ type }) => type === 'closure')}
+        onPress={openClosure}
+      />
       <LastUpdated />
       <LimitsOverview
         entries={entries}
@@ -61,20 +79,19 @@ export function AreaScreen({ area, query, speciesId }: AreaScreenProps): ReactEl
       <ClosureSections query={query} />
       <View ref={limitsRef} collapsable={false}>
         <Deferred>
-          <SpeciesLimits
-            entries={entries}
-            query={query}
-            group={group}
-            expandedSpeciesId={expandedSpeciesId}
-            scrollTarget={
-              <ScrollTarget
-                key={scrollTargetKey}
-                onReady={(view) => scrollRef.current?.scrollToView(view, SPECIES_SCROLL_MARGIN)}
+          <Section title={t('regulations.limits.title')} detail={t('regulations.limits.perAngler')}>
+            <SpeciesGroupFilter group={group} onChange={selectGroup} />
+            {Object.entries(entriesByGroup).map(([groupName, groupEntries]) => (
+              <SpeciesGroupCard
+                key={groupName}
+                entries={groupEntries}
+                query={query}
+                expandedSpeciesId={expandedSpeciesId}
+                scrollTarget={<ScrollTarget key={scrollTargetKey} onReady={scrollToSpecies} />}
+                onExpandSpecies={setExpandedSpeciesId}
               />
-            }
-            onSelectGroup={selectGroup}
-            onExpandSpecies={setExpandedSpeciesId}
-          />
+            ))}
+          </Section>
         </Deferred>
       </View>
     </AreaScrollView>

@@ -21,8 +21,8 @@ import { AreaHeader } from './AreaHeader';
 const TITLE_BAR_OFFSET = 140;
 
 export interface AreaScrollHandle {
-  /** Scrolls `view` to `margin` points below the title bar. */
-  scrollToView: (view: View | null, margin?: number) => Promise<void>;
+  /** Scrolls `view` to just below the title bar. */
+  scrollToView: (view: View | null) => Promise<void>;
 }
 
 interface AreaScrollViewProps {
@@ -35,16 +35,16 @@ export function AreaScrollView({ query, ref, children }: AreaScrollViewProps): R
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const [isAtTop, setIsAtTop] = useState(true);
-  const refreshControl = useRefreshControl(useContentRefresh());
-  const titleBarHeight =
-    useSafeAreaInsets().top + spacing.lg + sizes.header * useWindowDimensions().fontScale;
+  const insets = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(useContentRefresh(), insets.top);
+  const titleBarHeight = insets.top + spacing.lg + sizes.header * useWindowDimensions().fontScale;
 
   useImperativeHandle(ref, () => ({
-    async scrollToView(view, margin = 0) {
+    async scrollToView(view) {
       const isMotionReduced = await AccessibilityInfo.isReduceMotionEnabled();
       if (!contentRef.current) return;
       view?.measureLayout(contentRef.current, (_x, y) =>
-        scrollRef.current?.scrollTo({ y: y - titleBarHeight - margin, animated: !isMotionReduced }),
+        scrollRef.current?.scrollTo({ y: y - titleBarHeight, animated: !isMotionReduced }),
       );
     },
   }));

@@ -35,7 +35,7 @@ import { formatClosureExtent, formatDistance, formatSpeciesList } from '@/locale
 
 import { openArea, openMap } from './areaNavigation';
 import { ClosurePill } from './ClosurePill';
-import { InsideClosureNotice } from './InsideClosureNotice';
+import { InsideClosureNotices } from './InsideClosureNotices';
 import { LastUpdated } from './LastUpdated';
 import { NewClosurePill } from './NewClosurePill';
 import type { AreaScreenProps } from './RequireArea';
@@ -107,9 +107,7 @@ function ClosureDetail({
         <NewClosurePill closures={closures} />
       </Row>
       {closure.description !== '' && <Text>{closure.description}</Text>}
-      {insidePosition && isClosureActive(closure, today) && (
-        <InsideClosureNotice closure={closure} />
-      )}
+      {isClosureActive(closure, today) && <InsideClosureNotices closures={closures} />}
       <RowGroup>
         <ListRow icon="fish" title={upperFirst(species)} />
         <ListRow

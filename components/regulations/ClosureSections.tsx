@@ -9,15 +9,12 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
-import { useToday } from '@/hooks/useClock';
 import { useClosureDistances, useClosures, useNewClosureCount } from '@/hooks/useClosures';
 import { useContent } from '@/hooks/useContent';
 import { formatDistance, formatSpeciesList } from '@/locales/formatRules';
 
-import { openClosure } from './areaNavigation';
 import { ClosureRow } from './ClosureRow';
 import { CollapsibleRows } from './CollapsibleRows';
-import { InsideClosureNotice } from './InsideClosureNotice';
 import { ShellfishCheck } from './ShellfishCheck';
 
 const COLLAPSED_ROW_COUNTS = { closure: 3, contamination: 2, upcoming: 1 };
@@ -87,21 +84,6 @@ function ShellfishWarning({ closures }: { closures: Closure[] }): ReactElement {
       <ShellfishCheck />
     </Column>
   );
-}
-
-/** Warns, above the limits, of each fishing closure that the device is inside. */
-export function InsideClosureNotices({ query }: { query: LocationQuery }): ReactNode {
-  const today = useToday();
-  const distances = useClosureDistances(useClosures({ ...query, date: today }).current);
-  return distances
-    .filter(({ closure, isInside }) => isInside && closure.type === 'closure')
-    .map(({ closure }) => (
-      <InsideClosureNotice
-        key={closure.id}
-        closure={closure}
-        onPress={() => openClosure(closure)}
-      />
-    ));
 }
 
 export function ClosureSections({ query }: { query: LocationQuery }): ReactElement {

@@ -14,7 +14,7 @@ import { spacing } from '@/constants/theme';
 import { useToday } from '@/hooks/useClock';
 import { useClosures } from '@/hooks/useClosures';
 import { useContent } from '@/hooks/useContent';
-import { useHasMinWidth } from '@/hooks/useHasMinWidth';
+import { useIsNarrowWindow } from '@/hooks/useHasMinWidth';
 import { formatAreaName } from '@/locales/formatNames';
 import { preventHyphenBreaks } from '@/locales/formatRules';
 
@@ -22,14 +22,12 @@ import { openArea } from './areaNavigation';
 import { ClosureCounts } from './ClosureCounts';
 
 const THUMBNAIL_SIZE = 88;
-const COMPACT_THUMBNAIL_SIZE = 48;
-/** The narrowest window in which the texts fit beside `THUMBNAIL_SIZE`. */
-const MIN_WIDE_WINDOW_WIDTH = 360;
+const NARROW_THUMBNAIL_SIZE = 48;
 
 export function DetectedLocationCard({ location }: { location: FishingLocation }): ReactElement {
   const { t } = useTranslation();
   const content = useContent();
-  const isWide = useHasMinWidth(MIN_WIDE_WINDOW_WIDTH);
+  const thumbnailSize = useIsNarrowWindow() ? NARROW_THUMBNAIL_SIZE : THUMBNAIL_SIZE;
   const { areaId, subareaId } = location;
   const { current: closures } = useClosures({ ...location, date: useToday() });
   const label = subareaId
@@ -39,7 +37,7 @@ export function DetectedLocationCard({ location }: { location: FishingLocation }
   return (
     <Card hero="teal">
       <Touchable onPress={() => openArea(location)} style={styles.row}>
-        <AreaThumbnail areaId={areaId} size={isWide ? THUMBNAIL_SIZE : COMPACT_THUMBNAIL_SIZE} />
+        <AreaThumbnail areaId={areaId} size={thumbnailSize} />
         <Column fill gap="xxs" style={styles.texts}>
           <IconLabel
             icon="crosshairs-gps"

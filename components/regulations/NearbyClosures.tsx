@@ -1,5 +1,4 @@
 import {
-  findArea,
   findNearbyClosures,
   isFixPrecise,
   NEARBY_CLOSURE_RADIUS_KM,
@@ -17,7 +16,7 @@ import { Section } from '@/components/ui/Section';
 import { sizes, spacing } from '@/constants/theme';
 import { useToday } from '@/hooks/useClock';
 import { useContent, useOptionalContent } from '@/hooks/useContent';
-import { useContentImage } from '@/hooks/useContentImage';
+import { useDetectedMapDownload } from '@/hooks/useDetectedMapDownload';
 import { useDetectedLocation } from '@/hooks/usePosition';
 import { useDeviceStore } from '@/hooks/useStores';
 import { formatDistance } from '@/locales/formatRules';
@@ -47,13 +46,6 @@ function MissingPositionCard({ status }: { status: UndetectedStatus }): ReactEle
       />
     </Card>
   );
-}
-
-/** Downloads the detected area's map, so that a nearby closure can be drawn once offline. */
-function useDetectedMapDownload(): void {
-  const content = useContent();
-  const areaId = useDetectedLocation()?.areaId;
-  useContentImage(areaId && findArea(content, areaId)?.mapImageUrl);
 }
 
 function NearbyClosureList({ fix }: { fix: PositionFix }): ReactElement {

@@ -12,7 +12,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { colors, radii, spacing, tones } from '@/constants/theme';
-import { useHasMinWidth } from '@/hooks/useHasMinWidth';
+import { useIsNarrowWindow } from '@/hooks/useHasMinWidth';
 import { formatDate } from '@/locales/formatDates';
 import { formatShortStatus } from '@/locales/formatRules';
 
@@ -21,8 +21,6 @@ import { STATUS_STYLES } from './statusStyles';
 /** The bar's width per character of a label, in days, on the narrowest phone. */
 const DAYS_PER_CHARACTER = 8.5;
 const MARKER_WIDTH = 6;
-/** The narrowest window that fits 12 month names. Below it, initials show. */
-const MIN_WIDE_WINDOW_WIDTH = 360;
 
 function Segment({ segment, date }: { segment: SeasonSegment; date: IsoDate }): ReactElement {
   const { start, end, status } = segment;
@@ -69,7 +67,7 @@ export function SeasonBar({
   const { start, end } = getSeasonRange(getSeason(date));
   const elapsedRatio = (countDaysBetween(start, date) + 0.5) / (countDaysBetween(start, end) + 1);
   const monthNames = range(12).map((index) => formatDate(addDays(start, index * 31), 'shortMonth'));
-  const isWide = useHasMinWidth(MIN_WIDE_WINDOW_WIDTH);
+  const isNarrow = useIsNarrowWindow();
   const currentMonthName = formatDate(date, 'shortMonth');
 
   return (
@@ -91,7 +89,7 @@ export function SeasonBar({
             color={name === currentMonthName ? 'textPrimary' : 'textMuted'}
             style={styles.month}
           >
-            {isWide ? name : name[0]}
+            {isNarrow ? name[0] : name}
           </Text>
         ))}
       </View>

@@ -1,4 +1,5 @@
 import {
+  findEffectiveLimits,
   getEffectiveStatus,
   type Closure,
   type RegulationQuery,
@@ -72,7 +73,8 @@ export function SpeciesDetails({
   query: RegulationQuery;
   closures: Closure[];
 }): ReactElement {
-  const status = getEffectiveStatus(useContent(), query);
+  const content = useContent();
+  const status = getEffectiveStatus(content, query);
   return (
     <Column gap="lg" style={styles.details}>
       <Column gap="sm">
@@ -81,7 +83,9 @@ export function SpeciesDetails({
         ) : (
           <RuleDetails isProminent rule={status} />
         )}
-        {(status.type === 'open' || status.type === 'varies') && <AggregateLimits query={query} />}
+        {(status.type === 'open' || status.type === 'varies') && (
+          <AggregateLimits limits={findEffectiveLimits(content, query)} location={query} />
+        )}
       </Column>
       <SeasonDates query={query} />
       {closures.length > 0 && (

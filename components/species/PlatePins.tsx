@@ -10,7 +10,7 @@ import {
   MARK_RING_RADIUS,
   PIN_GUTTER_HEIGHT,
   PIN_RADIUS,
-  placePins,
+  computePinLayout,
   type PinPlacement,
 } from './pinLayout';
 
@@ -53,7 +53,7 @@ export function PlatePins({ marks, size }: { marks: KeyMark[]; size: Size }): Re
     <View aria-hidden style={styles.overlay}>
       <Svg width={size.width} height={size.height + 2 * PIN_GUTTER_HEIGHT}>
         <G transform={`translate(0 ${PIN_GUTTER_HEIGHT})`}>
-          {placePins(marks, size).map((placement) => (
+          {computePinLayout(marks, size).map((placement) => (
             <Pin key={placement.markIndex} {...placement} />
           ))}
         </G>

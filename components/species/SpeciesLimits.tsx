@@ -1,16 +1,29 @@
-import { getSpeciesSummary, type FishingLocation } from '@saltchuck/domain';
-import { compact } from 'es-toolkit/array';
+import {
+  findOpenRule,
+  getSpeciesSummary,
+  type AreaDetection,
+  type FishingLocation,
+} from '@saltchuck/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { LocationPicker } from '@/components/content/LocationPicker';
-import { openArea } from '@/components/regulations/areaNavigation';
+import { openArea, openClosure } from '@/components/regulations/areaNavigation';
+import { InsideClosureNotices } from '@/components/regulations/InsideClosureNotices';
 import { SpeciesStatusPill } from '@/components/regulations/SpeciesStatusPill';
 import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { spacing } from '@/constants/theme';
 import { useToday } from '@/hooks/useClock';
+import { useClosures } from '@/hooks/useClosures';
 import { useContent } from '@/hooks/useContent';
 import { useAreaDetection } from '@/hooks/usePosition';
 import { formatList, formatLocationNumber } from '@/locales/formatNames';
@@ -24,66 +37,49 @@ interface LimitsRowProps {
 
 function LimitsRow({ speciesId, location, source }: LimitsRowProps): ReactElement {
   const { t } = useTranslation();
-  const { type, status } = getSpeciesSummary(useContent(), {
-    ...location,
-    speciesId,
-    date: useToday(),
-  });
-  const hasLimits = status.type === 'open' && (type === 'open' || type === 'closedInParts');
+  const summary = getSpeciesSummary(useContent(), { ...location, speciesId, date: useToday() });
+  const rule = findOpenRule(summary);
+  const locationName = location.subareaId ?? formatLocationNumber(location);
   return (
-    <ListRow
-      title={t(`species.limits.${source}`, {
-        location: location.subareaId ?? formatLocationNumber(location),
-      })}
-      subtitle={hasLimits && compact([formatStatus(status), status.terms.notes]).join('\n')}
-      trailing={<SpeciesStatusPill type={type} />}
-      onPress={() => openArea({ ...location, speciesId })}
-    />
+    <Touchable onPress={() => openArea({ ...location, speciesId })} style={styles.row}>
+      <Column fill gap="xxs">
+        <Row wrap gap="xs" justify="space-between">
+          <Text variant="strong">{t(`species.limits.${source}`, { location: locationName })}</Text>
+          <SpeciesStatusPill type={summary.type} />
+        </Row>
+        {rule && <Text>{formatStatus(rule)}</Text>}
+        {rule && rule.terms.notes !== '' && <Text variant="footnote">{rule.terms.notes}</Text>}
+      </Column>
+      <Icon name="chevron-right" size="md" />
+    </Touchable>
   );
 }
 
-/** Today's status in the detected location, or in one that the user picks. */
-export function SpeciesLimits({ speciesId }: { speciesId: string }): ReactElement {
-  const { t } = useTranslation();
-  const areaDetection = useAreaDetection();
-  const detection = areaDetection?.type === 'outside' ? undefined : areaDetection;
-  const [choice, setChoice] = useState<{ location?: FishingLocation }>();
+interface DetectedLimitsProps {
+  speciesId: string;
+  detection: Exclude<AreaDetection, { type: 'outside' }>;
+  onChangeArea: () => void;
+}
 
-  if (choice) {
-    return (
-      <>
-        <LocationPicker value={choice.location} onChange={(location) => setChoice({ location })} />
-        {choice.location && (
-          <RowGroup>
-            <LimitsRow speciesId={speciesId} location={choice.location} source="chosen" />
-          </RowGroup>
-        )}
-        {detection && (
-          <Button
-            isCompact
-            variant="plain"
-            icon="crosshairs-gps"
-            label={t('species.limits.useLocation')}
-            onPress={() => setChoice(undefined)}
-          />
-        )}
-      </>
-    );
-  }
+function DetectedLimits({ speciesId, detection, onChangeArea }: DetectedLimitsProps): ReactElement {
+  const { t } = useTranslation();
+  const closures = useClosures({ ...detection.location, date: useToday() }).current;
   return (
     <>
+      <InsideClosureNotices
+        closures={closures.filter(({ speciesIds }) => speciesIds.includes(speciesId))}
+        onPress={openClosure}
+      />
       <RowGroup inset={0}>
-        {detection && (
-          <LimitsRow speciesId={speciesId} location={detection.location} source={detection.type} />
-        )}
+        <LimitsRow speciesId={speciesId} location={detection.location} source={detection.type} />
         <ListRow
-          title={t(detection ? 'species.limits.changeArea' : 'species.limits.chooseArea')}
+          title={t('species.limits.changeArea')}
           titleColor="primary"
           endIcon="chevron-down"
-          onPress={() => setChoice({ location: detection?.location })}
+          onPress={onChangeArea}
         />
       </RowGroup>
-      {detection?.type === 'uncertain' && (
+      {detection.type === 'uncertain' && (
         <Notice
           tone="warning"
           title={t('species.limits.alternatives', {
@@ -95,3 +91,50 @@ export function SpeciesLimits({ speciesId }: { speciesId: string }): ReactElemen
     </>
   );
 }
+
+/** Today's status in the detected location, or in one that the user picks. */
+export function SpeciesLimits({ speciesId }: { speciesId: string }): ReactElement {
+  const { t } = useTranslation();
+  const detection = useAreaDetection();
+  const isDetected = detection !== undefined && detection.type !== 'outside';
+  const [chosenLocation, setChosenLocation] = useState<FishingLocation>();
+
+  if (isDetected && !chosenLocation) {
+    return (
+      <DetectedLimits
+        speciesId={speciesId}
+        detection={detection}
+        onChangeArea={() => setChosenLocation(detection.location)}
+      />
+    );
+  }
+  return (
+    <Section title={t('species.limits.title')}>
+      <LocationPicker value={chosenLocation} onChange={setChosenLocation} />
+      {chosenLocation && (
+        <RowGroup>
+          <LimitsRow speciesId={speciesId} location={chosenLocation} source="chosen" />
+        </RowGroup>
+      )}
+      {isDetected && (
+        <Button
+          isCompact
+          variant="plain"
+          icon="crosshairs-gps"
+          label={t('species.limits.useLocation')}
+          onPress={() => setChosenLocation(undefined)}
+        />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.row,
+    paddingVertical: spacing.md,
+  },
+});

@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
-import { MARK_RING_RADIUS, PIN_RADIUS, placePins } from './pinLayout';
+import { MARK_RING_RADIUS, PIN_RADIUS, computePinLayout } from './pinLayout';
 
 const publishedSpecies = readdirSync('content/species')
   .filter((name) => name.endsWith('.json'))
@@ -32,10 +32,12 @@ function hasCollision(placements) {
   );
 }
 
-describe('placePins', () => {
+describe('computePinLayout', () => {
   it.each([312, 382])('keeps the pins and leaders of all species apart at width %i', (width) => {
     const collidingIds = publishedSpecies
-      .filter(({ keyMarks }) => hasCollision(placePins(keyMarks, { width, height: width / 2 })))
+      .filter(({ keyMarks }) =>
+        hasCollision(computePinLayout(keyMarks, { width, height: width / 2 })),
+      )
       .map(({ id }) => id);
 
     expect(publishedSpecies).not.toHaveLength(0);
@@ -43,7 +45,7 @@ describe('placePins', () => {
   });
 
   it('spreads coincident marks at an edge within the width', () => {
-    const placements = placePins(
+    const placements = computePinLayout(
       [
         { x: 1, y: 0 },
         { x: 1, y: 0 },

@@ -31,7 +31,7 @@ function getLeaderEnd(mark: Point, pin: Point): Point {
   return { x: mark.x + (pin.x - mark.x) * fraction, y: mark.y + (pin.y - mark.y) * fraction };
 }
 
-function placePinRow(sortedMarks: IndexedMark[], y: number, width: number): PinPlacement[] {
+function computeRowLayout(sortedMarks: IndexedMark[], y: number, width: number): PinPlacement[] {
   const preferredXs = sortedMarks.map(({ mark }, index) =>
     clamp(
       mark.x,
@@ -45,8 +45,8 @@ function placePinRow(sortedMarks: IndexedMark[], y: number, width: number): PinP
   });
 }
 
-/** Places each pin outside the plate, beyond the horizontal edge that is nearer to its mark. */
-export function placePins(
+/** Positions each pin outside the plate, beyond the horizontal edge that is nearer to its mark. */
+export function computePinLayout(
   markFractions: readonly Point[],
   { width, height }: Size,
 ): PinPlacement[] {
@@ -59,7 +59,7 @@ export function placePins(
     ({ mark }) => mark.y < height / 2,
   );
   return [
-    ...placePinRow(upperMarks, -PIN_RADIUS, width),
-    ...placePinRow(lowerMarks, height + PIN_RADIUS, width),
+    ...computeRowLayout(upperMarks, -PIN_RADIUS, width),
+    ...computeRowLayout(lowerMarks, height + PIN_RADIUS, width),
   ];
 }

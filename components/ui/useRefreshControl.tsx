@@ -7,6 +7,7 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 /** Returns the pull-to-refresh control of a list. It spins only for a refresh that the user began. */
 export function useRefreshControl(
   onRefresh: (() => Promise<unknown>) | undefined,
+  topInset?: number,
 ): ReactElement<RefreshControlProps> | undefined {
   const refreshAction = useAsyncAction(async () => onRefresh?.());
   if (!onRefresh) return undefined;
@@ -14,6 +15,7 @@ export function useRefreshControl(
     <RefreshControl
       refreshing={refreshAction.status === 'pending'}
       onRefresh={refreshAction.run}
+      progressViewOffset={topInset}
       tintColor={colors.primary}
       colors={[colors.primary]}
       progressBackgroundColor={colors.surfaceHigh}

@@ -50,6 +50,8 @@ test('from Home to the limits and the map', async ({ page }) => {
     .click();
   await expect(getVisibleText(page, /Next change/)).toBeInViewport();
   await captureScreen(page, 'area-limits');
+  await page.getByRole('radio', { name: 'Shellfish' }).click();
+  await captureScreen(page, 'area-shellfish');
 
   await openMap(page);
   await captureScreen(page, 'map');
@@ -64,6 +66,7 @@ test('search, subarea variants and another date', async ({ page }) => {
   await searchAreas(page, 'atlantis');
   await captureScreen(page, 'regulations-no-match');
   await searchAreas(page, 'port');
+  await expect(page.getByRole('button', { name: /^Area 4 / }).locator('img')).toBeAttached();
   await captureScreen(page, 'regulations-search');
 
   await searchAreas(page, 'victoria');
@@ -125,6 +128,7 @@ test('first download, pending and failed', async ({ page }) => {
   await expect(getVisibleText(page, 'Connect once to get the rules')).toBeVisible();
   await captureScreen(page, 'regulations-first-download');
   await openTab(page, 'Home');
+  await expect(getVisibleText(page, 'Closures can’t be checked yet')).toBeVisible();
   await captureScreen(page, 'home-first-download');
 });
 

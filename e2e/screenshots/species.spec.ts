@@ -10,6 +10,8 @@ import {
 } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 
+const NECK_POINT_FIX = { lat: 49.2423, lon: -123.9679, accuracyM: 10 };
+
 async function openSpecies(page: Page, name: string) {
   await page.getByRole('textbox').fill(name);
   await pressButton(page, name);
@@ -45,8 +47,10 @@ test('species grid and detail', async ({ page }) => {
   await openSpecies(page, 'Dungeness crab');
   await captureScreen(page, 'species-detail-crab');
 
+  await setPosition(page, { status: 'located', fix: NECK_POINT_FIX });
+  await scrollToText(page, 'You’re inside a closure');
+  await captureScreen(page, 'species-detail-inside-closure');
   await setPosition(page, { status: 'denied' });
-  await pressButton(page, 'Choose an area to see its limits');
   await scrollToText(page, 'Key marks');
   await captureScreen(page, 'species-detail-area-picker');
 });

@@ -1,6 +1,7 @@
 import {
   buildClosure,
   buildContent,
+  buildRectangle,
   buildRegulation,
   buildSpecies,
 } from '@saltchuck/domain/testing';
@@ -100,6 +101,17 @@ describe('Species detail', () => {
     expect(screen.queryByText(/2 a day/)).toBeNull();
   });
 
+  it.each([
+    ['chinook', 1],
+    ['lingcod', 0],
+  ])('inside a polygon closure for %s shows %d warnings', async (speciesId, expectedCount) => {
+    const polygon = buildRectangle({ west: -123.95, south: 49.2, east: -123.85, north: 49.3 });
+    const closures = [buildClosure({ speciesIds: [speciesId], polygon })];
+    await renderChinook({ content: { ...content, closures } });
+
+    expect(screen.queryAllByText(/You’re inside a closure/)).toHaveLength(expectedCount);
+  });
+
   it('shows the notes of the rule with its limits', async () => {
     const regulations = [buildRegulation({ notes: 'Barbless hooks only.' })];
 
@@ -123,7 +135,6 @@ describe('Species detail', () => {
   it('shows the limits of a chosen area when location is denied', async () => {
     await renderChinook({ position: { status: 'denied' } });
 
-    await pressControl(/Choose an area/);
     await pickChoice('Area', '17');
 
     expect(screen.getByText('Limits in Area 17')).toBeOnTheScreen();

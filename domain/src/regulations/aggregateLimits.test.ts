@@ -1,5 +1,5 @@
 import { buildAggregateLimit, buildCatch, buildContent, buildTrip } from '../testing/builders';
-import { countKeptTowardLimit, findAggregateLimits } from './aggregateLimits';
+import { countKeptTowardLimit, findAggregateLimits, findEffectiveLimits } from './aggregateLimits';
 import { listKeptCatches } from './keptCatches';
 
 const limit = buildAggregateLimit({
@@ -23,6 +23,25 @@ describe('findAggregateLimits', () => {
     expect(findAggregateLimits(content, { speciesId: 'chinook', ...query })).toHaveLength(
       expectedCount,
     );
+  });
+});
+
+describe('findEffectiveLimits', () => {
+  it.each([
+    [{}, [1]],
+    [{ period: 'season' }, [4, 1]],
+    [{ speciesIds: ['chinook'] }, [4, 1]],
+    [{ areaIds: [], subareaIds: ['17-1'] }, [4, 1]],
+  ])('for a limit of 4 and a limit of 1 with %j returns %j', (overrides, expectedMaxCounts) => {
+    const aggregateLimits = [
+      buildAggregateLimit({ maxCount: 4 }),
+      buildAggregateLimit({ maxCount: 1, ...overrides }),
+    ];
+    const query = { speciesId: 'chinook', areaId: '17' };
+
+    const limits = findEffectiveLimits(buildContent({ aggregateLimits }), query);
+
+    expect(limits.map(({ maxCount }) => maxCount)).toEqual(expectedMaxCounts);
   });
 });
 

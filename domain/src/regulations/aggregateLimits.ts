@@ -1,3 +1,6 @@
+import { isSubset } from 'es-toolkit/array';
+
+import { listPossibleLocations } from '../areas/locations';
 import { getSeason, getSeasonRange, type IsoDate } from '../common';
 import type { AggregateLimit, Content } from '../content';
 import type { FishingLocation } from '../logbook';
@@ -21,6 +24,20 @@ export function findAggregateLimits(content: Content, query: SpeciesLocation): A
   return content.aggregateLimits.filter(
     (limit) => limit.speciesIds.includes(query.speciesId) && spansLocation(limit, query),
   );
+}
+
+/** Like `findAggregateLimits`, without each limit that a lower one makes unreachable. */
+export function findEffectiveLimits(content: Content, query: SpeciesLocation): AggregateLimit[] {
+  const limits = findAggregateLimits(content, query);
+  const isUnreachable = (limit: AggregateLimit): boolean =>
+    limits.some(
+      (other) =>
+        other.period === limit.period &&
+        other.maxCount < limit.maxCount &&
+        isSubset(other.speciesIds, limit.speciesIds) &&
+        listPossibleLocations(content, query).every((location) => spansLocation(other, location)),
+    );
+  return limits.filter((limit) => !isUnreachable(limit));
 }
 
 /** Returns the inclusive range of the day or season that contains `date`. */

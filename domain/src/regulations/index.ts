@@ -1,4 +1,9 @@
-export { countKeptTowardLimit, findAggregateLimits, getLimitSubareaIds } from './aggregateLimits';
+export {
+  countKeptTowardLimit,
+  findAggregateLimits,
+  findEffectiveLimits,
+  getLimitSubareaIds,
+} from './aggregateLimits';
 export { listKeptCatches, type KeptCatch } from './keptCatches';
 export { findRegulations, type RegulationQuery } from './lookup';
 export { getEffectiveStatus } from './status';

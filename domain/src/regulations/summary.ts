@@ -12,6 +12,8 @@ import {
 export type SpeciesSummaryType =
   'open' | 'nonRetention' | 'closed' | 'closedInParts' | 'contaminated' | 'varies' | 'noRule';
 
+type OpenRule = Extract<SpeciesStatus, { type: 'open' }>;
+
 export interface SpeciesSummary {
   type: SpeciesSummaryType;
   /** The status by regulations alone, which can be `open` under a closure. */
@@ -42,6 +44,13 @@ function getSummaryType(
   if (isClosedEverywhere) return 'closed';
   // `closedInParts` implies that the rest is open, so it replaces no other status.
   return status.type === 'open' && closures.length > 0 ? 'closedInParts' : status.type;
+}
+
+/** Returns the rule whose limits apply wherever no closure does; `undefined` without a single one. */
+export function findOpenRule({ type, status }: SpeciesSummary): OpenRule | undefined {
+  return status.type === 'open' && (type === 'open' || type === 'closedInParts')
+    ? status
+    : undefined;
 }
 
 /** Combines regulations with closures. `open` means open in every part of the location. */
