@@ -12,18 +12,16 @@ import { SurveyBanner } from '@/components/surveys/SurveyBanner';
 import { Deferred } from '@/components/ui/Deferred';
 import { Screen } from '@/components/ui/Screen';
 import { WeatherStrip } from '@/components/weather/WeatherStrip';
-import { useHolderName } from '@/hooks/useHolderName';
 import { useAppStore, useDeviceStore, useIsSignedIn } from '@/hooks/useStores';
 
 export default function HomeRoute(): ReactElement {
   const isSignedIn = useIsSignedIn();
-  const firstName = useHolderName()?.split(' ')[0];
   const refreshStores = useAppStore((state) => state.refreshStores);
   const { hasDismissedWelcome } = useDeviceStore('preferences', (state) => state.preferences);
   if (!isSignedIn && !hasDismissedWelcome) return <Redirect href="/welcome" />;
 
   return (
-    <Screen header={<HomeHeader firstName={firstName} />} onRefresh={refreshStores}>
+    <Screen header={<HomeHeader />} onRefresh={refreshStores}>
       <HomeLicenceCard />
       <QuickActions />
       {isSignedIn && <SignInRequiredNotice />}

@@ -51,6 +51,13 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceRaised,
   },
   currentCell: { borderColor: colors.primary },
-  // iOS sends no touches to a view with an opacity of 0.01 or less.
-  input: { position: 'absolute', inset: 0, opacity: 0.02, color: colors.surfaceRaised },
+  // iOS sends no touches to a view with an opacity of 0.01 or less. The text is too small
+  // for a tap to move the caret into it.
+  input: {
+    position: 'absolute',
+    inset: 0,
+    opacity: 0.02,
+    fontSize: 1,
+    color: colors.surfaceRaised,
+  },
 });

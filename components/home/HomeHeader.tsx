@@ -6,6 +6,8 @@ import { TabHeader } from '@/components/ui/Header';
 import { IconLabel } from '@/components/ui/IconLabel';
 import { useNow, useToday } from '@/hooks/useClock';
 import { useOptionalContent } from '@/hooks/useContent';
+import { useIsNarrowWindow } from '@/hooks/useHasMinWidth';
+import { useHolderName } from '@/hooks/useHolderName';
 import { useAreaDetection, usePositionFix } from '@/hooks/usePosition';
 import { formatDate } from '@/locales/formatDates';
 import { formatLocationNumber } from '@/locales/formatNames';
@@ -39,9 +41,12 @@ function LocationAndDate(): ReactElement {
   return <IconLabel icon="crosshairs-gps" iconColor="primary" label={label} />;
 }
 
-export function HomeHeader({ firstName }: { firstName?: string }): ReactElement {
+export function HomeHeader(): ReactElement {
   const { t } = useTranslation();
   const greeting = t(`home.greeting.${getPartOfDay(useNow())}`);
-  const title = firstName ? t('home.namedGreeting', { greeting, name: firstName }) : greeting;
+  const firstName = useHolderName()?.split(' ')[0];
+  const isNarrow = useIsNarrowWindow();
+  const title =
+    firstName && !isNarrow ? t('home.namedGreeting', { greeting, name: firstName }) : greeting;
   return <TabHeader title={title} subtitle={<LocationAndDate />} />;
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatRetryAfter } from '@/components/account/formatRetryAfter';
 import { Notice } from '@/components/ui/Notice';
-import { getFailureReason } from '@/services/backend/backendError';
+import { matchFailureReason } from '@/services/backend/backendError';
 
 const EXPLAINED_REASONS = [
   'licenceNotFound',
@@ -15,8 +15,7 @@ const EXPLAINED_REASONS = [
 
 export function AddLicenceFailureNotice({ error }: { error: unknown }): ReactElement {
   const { t } = useTranslation();
-  const failureReason = getFailureReason(error);
-  const reason = EXPLAINED_REASONS.find((other) => other === failureReason) ?? 'unreachable';
+  const reason = matchFailureReason(error, EXPLAINED_REASONS);
   return (
     <Notice
       tone={reason === 'licenceNotFound' ? 'danger' : 'warning'}

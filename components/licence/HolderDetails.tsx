@@ -7,6 +7,7 @@ import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing, type TextVariant } from '@/constants/theme';
+import { useHasMinWidth } from '@/hooks/useHasMinWidth';
 import { formatDateRange } from '@/locales/formatDates';
 import { formatLicenceNumber } from '@/locales/formatLicences';
 
@@ -46,7 +47,7 @@ export function HolderDetails({ licence, onEnlargeCode }: HolderDetailsProps): R
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const periodText = formatDateRange(licence.validFrom, licence.validTo);
-  const isWide = width / fontScale >= MIN_WIDE_WINDOW_WIDTH;
+  const isWide = useHasMinWidth(MIN_WIDE_WINDOW_WIDTH);
   const isPeriodInline = isWide && periodText.length <= MAX_INLINE_PERIOD_LENGTH;
   const isNameInline = fontScale <= 1 && licence.holderName.length <= MAX_INLINE_NAME_LENGTH;
 

@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
   },
   side: { flexGrow: 1, flexBasis: sizes.touchTarget, flexDirection: 'row' },
   trailingSide: { justifyContent: 'flex-end' },
-  titles: { flexShrink: 1 },
+  titles: { flexShrink: 1, paddingVertical: spacing.xs },
   tabHeader: {
     flexDirection: 'row',
     alignItems: 'center',
