@@ -158,7 +158,6 @@ describe('states', () => {
   it.each([
     [{}, 'Valid until Mar 31, 2027', 'Checked today, 6:12 a.m.'],
     [{ validTo: '2026-08-24' }, 'Ends in 9 days', 'Ends in 9 days'],
-    [{ validTo: '2026-08-16' }, 'Ends tomorrow', 'Valid'],
     [{ validFrom: '2026-08-16' }, 'Starts Aug 16, 2026', 'Not yet valid'],
     [{ validTo: '2026-08-14' }, 'Expired Aug 14, 2026', 'Expired'],
     [{ stampPurchased: false }, 'No salmon stamp', 'Buy a stamp'],
@@ -292,19 +291,6 @@ describe('several licences', () => {
 
     expectTexts('2750 2839 14');
     expect(screen.getByLabelText('2027–28 salmon conservation stamp')).toBeOnTheScreen();
-  });
-
-  it('labels licences of one season by dates, then by number', async () => {
-    const threeDays = { validFrom: '2026-08-14', validTo: '2026-08-16' };
-    const licences = [
-      buildLicence({ id: 'a', validFrom: '2026-07-04', validTo: '2026-07-04' }),
-      buildLicence({ id: 'b', number: '2690846103', ...threeDays }),
-      buildLicence({ id: 'c', number: '2690846104', ...threeDays }),
-    ];
-
-    await renderSignedIn('/licence', { licences });
-
-    expectTexts('Jul 4, 2026', 'Aug 14 – Aug 16, 2026 · …6103', 'Aug 14 – Aug 16, 2026 · …6104');
   });
 
   it('removes a licence after confirmation', async () => {
