@@ -1,16 +1,16 @@
-import type { SurveyAnswers } from '@saltchuck/domain';
+import type { SurveyDraft } from '@saltchuck/domain';
 import { useTranslation } from 'react-i18next';
 
 import { useDeviceStore, useUserStore } from './useStores';
 
-interface SurveyDraft {
+interface SurveyDraftControls {
   hasDraft: boolean;
-  saveAnswers: (answers: SurveyAnswers) => void;
+  saveAnswers: (answers: SurveyDraft) => void;
   discardAnswers: () => void;
 }
 
 /** A change that cannot be stored still applies until the app closes, and the user is warned. */
-export function useSurveyDraft(assignmentId: string): SurveyDraft {
+export function useSurveyDraft(assignmentId: string): SurveyDraftControls {
   const { t } = useTranslation();
   const showToast = useDeviceStore('toast', (state) => state.showToast);
   const { draftByAssignmentId, saveDraft, discardDraft } = useUserStore('survey', (state) => state);

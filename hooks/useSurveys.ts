@@ -16,13 +16,16 @@ export function useSurveys(): SurveyAssignment[] {
   return useMemo(() => listSurveys(assignments, now), [assignments, now]);
 }
 
-/** Returns the user's draft. Until there is one, the answers follow the catch log. */
+/** Returns the answers from the catch log, overridden by the user's draft. */
 export function useSurveyAnswers({ id, periodStart, periodEnd }: SurveyAssignment): SurveyAnswers {
   const draft = useUserStore('survey', (state) => state.draftByAssignmentId[id]);
   const trips = useUserStore('logbook', (state) => state.trips);
   const catchesByTripId = useUserStore('logbook', (state) => state.catchesByTripId);
   return useMemo(
-    () => draft ?? prefillSurveyAnswers({ periodStart, periodEnd }, trips, catchesByTripId),
+    () => ({
+      ...prefillSurveyAnswers({ periodStart, periodEnd }, trips, catchesByTripId),
+      ...draft,
+    }),
     [draft, periodStart, periodEnd, trips, catchesByTripId],
   );
 }

@@ -4,9 +4,10 @@ import {
   getSurveyState,
   listFutureTransitions,
   reminderSchema,
-  surveyAnswersSchema,
   surveyAssignmentSchema,
+  surveyDraftSchema,
   type SurveyAnswers,
+  type SurveyDraft,
 } from '@saltchuck/domain';
 import { omit } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
@@ -31,13 +32,12 @@ export interface SurveyStoreState extends ServerSurveys {
   /** False until this phone has fetched the assignments once. */
   hasFetched: boolean;
   refreshStatus: RefreshStatus;
-  /** The answers that the user has changed and not yet submitted. */
-  draftByAssignmentId: Record<string, SurveyAnswers>;
+  draftByAssignmentId: Record<string, SurveyDraft>;
   load: () => Promise<void>;
   refresh: () => Promise<void>;
   hasUnsyncedChanges: () => boolean;
-  /** Changes the state at once, and rejects when the draft could not be stored. */
-  saveDraft: (assignmentId: string, answers: SurveyAnswers) => Promise<void>;
+  /** Merges `changes` into the draft at once, and rejects when it could not be stored. */
+  saveDraft: (assignmentId: string, changes: SurveyDraft) => Promise<void>;
   discardDraft: (assignmentId: string) => Promise<void>;
   submitSurvey: (assignmentId: string, answers: SurveyAnswers) => Promise<void>;
 }
@@ -84,7 +84,7 @@ export function createSurveyStore(
 
       async load() {
         storedSurveys = await storage.readValue(SURVEYS_KEY, serverSurveysSchema);
-        const drafts = await storage.readValues(DRAFT_KEY_PREFIX, surveyAnswersSchema);
+        const drafts = await storage.readValues(DRAFT_KEY_PREFIX, surveyDraftSchema);
         if (storedSurveys) set({ ...storedSurveys, hasFetched: true });
         set({ draftByAssignmentId: Object.fromEntries(drafts) });
         signal.addEventListener('abort', () => clearTimeout(transitionTimer));
@@ -115,9 +115,11 @@ export function createSurveyStore(
         );
       },
 
-      async saveDraft(assignmentId, answers) {
-        set({ draftByAssignmentId: { ...get().draftByAssignmentId, [assignmentId]: answers } });
-        await storage.writeValue(DRAFT_KEY_PREFIX + assignmentId, answers);
+      async saveDraft(assignmentId, changes) {
+        const { draftByAssignmentId } = get();
+        const draft = { ...draftByAssignmentId[assignmentId], ...changes };
+        set({ draftByAssignmentId: { ...draftByAssignmentId, [assignmentId]: draft } });
+        await storage.writeValue(DRAFT_KEY_PREFIX + assignmentId, draft);
       },
 
       async discardDraft(assignmentId) {

@@ -88,7 +88,7 @@ export function SurveyForm({ survey }: { survey: SurveyAssignment }): ReactEleme
             { value: 'false', label: t('surveys.form.didNotFish') },
           ]}
           value={hasFished?.toString()}
-          onChange={(value) => saveAnswers({ hasFished: value === 'true', trips })}
+          onChange={(value) => saveAnswers({ hasFished: value === 'true' })}
         />
       </SurveyCard>
       {hasFished === false ? (

@@ -9,8 +9,8 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { sizes } from '@/constants/theme';
 import { useOptionalContent } from '@/hooks/useContent';
 import { formatDate } from '@/locales/formatDates';
+import { formatCatchTotals } from '@/locales/formatLogbook';
 import { formatLocationName, formatSpeciesName } from '@/locales/formatNames';
-import { formatKeptAndReleased } from '@/locales/formatReport';
 
 function SpeciesRow({ surveyCatch }: { surveyCatch: SurveyCatch }): ReactElement {
   const content = useOptionalContent();
@@ -18,7 +18,7 @@ function SpeciesRow({ surveyCatch }: { surveyCatch: SurveyCatch }): ReactElement
     <ListRow
       leading={<SpeciesImage speciesId={surveyCatch.speciesId} width={sizes.touchTarget} />}
       title={formatSpeciesName(content, surveyCatch.speciesId)}
-      trailing={formatKeptAndReleased(surveyCatch)}
+      trailing={formatCatchTotals(surveyCatch)}
     />
   );
 }
@@ -47,11 +47,7 @@ export function SurveyTripCard({
         <SpeciesRow key={surveyCatch.speciesId} surveyCatch={surveyCatch} />
       ))}
       {trip.catches.length === 0 && (
-        <ListRow
-          title={t('surveys.form.noCatch')}
-          titleColor="textSecondary"
-          trailing={formatKeptAndReleased({ kept: 0, released: 0 })}
-        />
+        <ListRow title={t('surveys.form.noCatch')} titleColor="textSecondary" />
       )}
     </RowGroup>
   );

@@ -44,7 +44,7 @@ test('acceptance 9: an opening survey sends a reminder and prefills its form', a
   await pressButton(page, /^Notification: Your .* survey is open/);
 
   await expect(getVisibleText(page, /^Open$/)).toBeVisible();
-  await expect(getVisibleText(page, '6 kept, 0 released')).toBeVisible();
+  await expect(getVisibleText(page, /^6\skept$/)).toBeVisible();
 
   await pressButton(page, 'Confirm and send');
   await pressButton(page, 'Send survey');

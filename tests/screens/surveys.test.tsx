@@ -2,6 +2,7 @@ import { buildCatch, buildSurveyAssignment, buildTrip, buildUser } from '@saltch
 import { act, cleanup, screen } from '@testing-library/react-native';
 
 import { BackendError } from '@/services/backend/backendError';
+import { logbookServer } from '@/tests/support/logbookServer';
 import {
   deliverScheduledNotifications,
   expoNotificationsMock,
@@ -9,7 +10,13 @@ import {
   tapNotification,
 } from '@/tests/support/mockNotifications';
 import { pickChoice } from '@/tests/support/pickChoice';
-import { advanceTime, enterText, pressControl, renderApp } from '@/tests/support/renderApp';
+import {
+  advanceTime,
+  enterText,
+  moveAppToForeground,
+  pressControl,
+  renderApp,
+} from '@/tests/support/renderApp';
 import { seedLogbook } from '@/tests/support/seedLogbook';
 
 const ASSIGNMENT = buildSurveyAssignment({ id: 'july', openAt: '2026-08-01T16:00:20.000Z' });
@@ -143,6 +150,29 @@ describe('survey form', () => {
     expect(submitSurvey).toHaveBeenCalledWith({ assignmentId: 'july', trips: [] });
   });
 
+  it('includes a trip that is logged after "I fished" is chosen', async () => {
+    await renderSurveyApp('/surveys/july');
+    await pressControl('I fished', 'radio');
+
+    logbookServer.remote.writeLogbook('user-1', { trips: [buildTrip({ date: '2026-07-04' })] });
+    await moveAppToForeground();
+
+    expect(screen.getByText('Saturday, Jul 4')).toBeOnTheScreen();
+  });
+
+  it('keeps a corrected trip when the answer changes and changes back', async () => {
+    await seedJulyTrip();
+    await renderSurveyApp('/surveys/july');
+    await pressControl(/^Edit Saturday, Jul 4/);
+    await enterText('Kept', '5');
+    await pressControl('Save to survey');
+
+    await pressControl('I didn’t fish', 'radio');
+    await pressControl('I fished', 'radio');
+
+    expect(screen.getByText('5 kept')).toBeOnTheScreen();
+  });
+
   it('disables submission without trips, until the draft is reset to the catch log', async () => {
     await seedJulyTrip();
     await renderSurveyApp('/surveys/july');
@@ -168,7 +198,7 @@ describe('survey form', () => {
     expect(screen.getByText('Couldn’t send your survey')).toBeOnTheScreen();
     await renderSurveyApp('/surveys/july', { network: 'offline' });
 
-    expect(screen.getByText('5 kept, 0 released')).toBeOnTheScreen();
+    expect(screen.getByText('5 kept')).toBeOnTheScreen();
   });
 
   it('names the period when the server refuses the date of a trip', async () => {

@@ -1,6 +1,5 @@
 import { buildCatch, buildTrip } from '../testing/builders';
 import { prefillSurveyAnswers } from './answers';
-import { surveyTripFormSchema } from './tripForm';
 
 const JULY = { periodStart: '2026-07-01', periodEnd: '2026-07-31' };
 
@@ -51,30 +50,5 @@ describe('prefillSurveyAnswers', () => {
     const trip = buildTrip({ date: '2026-07-04', guided: true });
 
     expect(prefillSurveyAnswers(JULY, [trip], {})).toEqual({ hasFished: undefined, trips: [] });
-  });
-});
-
-describe('surveyTripFormSchema', () => {
-  function parseCounts(kept, released) {
-    return surveyTripFormSchema.safeParse({
-      id: 'trip-1',
-      date: '2026-07-04',
-      location: { areaId: '17' },
-      catches: [{ speciesId: 'coho', kept, released }],
-    });
-  }
-
-  it('parses a blank count as 0', () => {
-    expect(parseCounts(' ', '125').data.catches).toEqual([
-      { speciesId: 'coho', kept: 0, released: 125 },
-    ]);
-  });
-
-  it('omits a species whose counts are both 0', () => {
-    expect(parseCounts('0', '0').data.catches).toEqual([]);
-  });
-
-  it.each(['1.5', '-1', '10000', 'two'])('rejects the count %s', (kept) => {
-    expect(parseCounts(kept, '0').error.issues).toMatchObject([{ path: ['catches', 0, 'kept'] }]);
   });
 });

@@ -10,7 +10,7 @@ import {
 } from '../logbook';
 import { surveyTripSchema, type SurveyAssignment, type SurveyTrip } from './schemas';
 
-export const surveyAnswersSchema = z.object({
+const surveyAnswersSchema = z.object({
   /** Absent until answered: an empty catch log does not show that the user did not fish. */
   hasFished: z.boolean().optional(),
   /** Retained while `hasFished` is false, so that changing that answer back loses nothing. */
@@ -19,6 +19,10 @@ export const surveyAnswersSchema = z.object({
 export type SurveyAnswers = z.infer<typeof surveyAnswersSchema>;
 export type SurveyTripAnswer = SurveyAnswers['trips'][number];
 export type SurveyCatch = SurveyTrip['catches'][number];
+
+/** The answers that the user has changed. An absent one follows the catch log. */
+export const surveyDraftSchema = surveyAnswersSchema.partial();
+export type SurveyDraft = z.infer<typeof surveyDraftSchema>;
 
 function sumCatchesBySpecies(catches: readonly Catch[]): SurveyCatch[] {
   const groups = Object.entries(groupBy(catches, ({ speciesId }) => speciesId));

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { parseDecimal } from '../common';
+import { formLocationSchema, isAreaIdValid } from '../logbook/formFields';
 import type { SurveyTripAnswer } from './answers';
 import { surveyTripSchema } from './schemas';
 
@@ -17,7 +18,7 @@ export const surveyTripFormSchema = z
   .object({
     id: z.string(),
     date,
-    location: surveyTripSchema.pick({ areaId: true, subareaId: true }),
+    location: formLocationSchema.refine(({ areaId }) => isAreaIdValid(areaId)),
     catches: z.array(
       catches.element.extend({ kept: countFieldSchema, released: countFieldSchema }),
     ),
