@@ -1,4 +1,10 @@
-import type { CatchNotice, Closure, Content, IsoDate } from '@saltchuck/domain';
+import {
+  OTHER_SPECIES_ID,
+  type CatchNotice,
+  type Closure,
+  type Content,
+  type IsoDate,
+} from '@saltchuck/domain';
 import { uniq } from 'es-toolkit/array';
 
 import { formatDate, formatDateRange, formatSeason } from './formatDates';
@@ -45,7 +51,11 @@ function formatClosureDates({ name, start, end }: Closure): string {
 
 function formatMessage(notice: CatchNotice, context: NoticeContext): Message {
   const { content, speciesId, tripDate, today } = context;
-  const species = formatMidSentence(formatSpeciesName(content, speciesId));
+  // Only a closure of every species names OTHER_SPECIES_ID, which has no rules of its own.
+  const species =
+    speciesId === OTHER_SPECIES_ID
+      ? t('allSpecies')
+      : formatMidSentence(formatSpeciesName(content, speciesId));
   const day = t(tripDate === today ? 'today' : 'thatDay');
 
   switch (notice.type) {

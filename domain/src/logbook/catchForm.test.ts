@@ -142,6 +142,17 @@ describe('resolveCatchDraft of a saved catch after an opt-out', () => {
   });
 });
 
+describe('resolveCatchDraft origin', () => {
+  it('ignores an answer that was given for another species', () => {
+    const savedCatch = buildCatch({ speciesId: 'lingcod' });
+    const draft = buildDraft({ speciesId: 'lingcod', adiposeClipped: 'yes' });
+
+    const { catchFields } = resolveCatchDraft(draft, buildContext({ savedCatch }));
+
+    expect(catchFields.origin).toBeUndefined();
+  });
+});
+
 describe('findResumableDraft', () => {
   const newDraft = buildDraft({ speciesId: '' });
 

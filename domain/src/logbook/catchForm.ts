@@ -105,7 +105,8 @@ export function resolveCatchDraft(
   const isEnhancedRetained =
     savedCatch?.enhanced !== undefined && (species?.isEnhanced ?? isSpeciesUnchanged);
   const hasEnhancedData = isEnhancedEditable || isEnhancedRetained;
-  const hasOrigin = hasEnhancedData || isSpeciesUnchanged || wildDailyLimit !== undefined;
+  const hasOriginAnswer = hasEnhancedData || wildDailyLimit !== undefined;
+  const savedOrigin = isSpeciesUnchanged ? savedCatch.origin : undefined;
   const enhanced = buildEnhancedData(draft);
 
   return {
@@ -125,7 +126,7 @@ export function resolveCatchDraft(
       weightKg: parseNumberField(weightKg, draft.weightKg).data,
       time: catchTime.toISOString(),
       ...pin,
-      origin: hasOrigin ? getCatchOrigin({ enhanced }) : undefined,
+      origin: hasOriginAnswer ? getCatchOrigin({ enhanced }) : savedOrigin,
       photoKey: draft.photoKey ?? undefined,
       notes: draft.notes.trim(),
       enhanced: hasEnhancedData ? enhanced : undefined,
