@@ -14,7 +14,8 @@ export function AccountActions(): ReactElement {
   const [signOutPrompt, setSignOutPrompt] = useState<{ hasLocalOnlyData: boolean }>();
 
   async function openSignOutPrompt(): Promise<void> {
-    setSignOutPrompt({ hasLocalOnlyData: await userGroup.hasLocalOnlyData() });
+    // Storage that cannot be read may hold unsynced records.
+    setSignOutPrompt({ hasLocalOnlyData: await userGroup.hasLocalOnlyData().catch(() => true) });
   }
 
   return (

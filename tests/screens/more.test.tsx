@@ -81,6 +81,15 @@ describe('Sign-out', () => {
     expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   });
 
+  it('opens with the unsynced warning when storage cannot be read', async () => {
+    await renderApp('/more', { user: buildUser() });
+    AsyncStorage.getAllKeys.mockRejectedValueOnce(new Error('SQLITE_IOERR'));
+
+    await pressControl('Sign out');
+
+    expect(screen.getByText('Some changes haven’t synced')).toBeOnTheScreen();
+  });
+
   it.each([
     ['offline', 1],
     ['online', 0],
