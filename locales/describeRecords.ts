@@ -2,8 +2,9 @@ import type { Catch, Content, TripDocument } from '@saltchuck/domain';
 
 import type translation from './en.json';
 import { formatDate, formatTime } from './formatDates';
-import { formatPin, joinDetails } from './formatLogbook';
-import { formatLocationName, formatLocationNumber, formatSpeciesName } from './formatNames';
+import { formatLicenceNumber } from './formatLicences';
+import { formatPin } from './formatLogbook';
+import { formatLocationName, formatSpeciesName } from './formatNames';
 import { i18n } from './i18n';
 
 export type RecordFieldName = keyof typeof translation.logbook.fields;
@@ -21,13 +22,12 @@ export function describeTrip(content: Content | undefined, trip: TripDocument): 
     ['endTime', trip.endTime && formatTime(trip.endTime)],
     ['anglers', String(trip.anglers)],
     ['guided', t(trip.guided ? 'answers.yes' : 'answers.no')],
-    ['clientLicenceNumbers', trip.clientLicenceNumbers.join(', ')],
+    ['clientLicenceNumbers', trip.clientLicenceNumbers.map(formatLicenceNumber).join('\n')],
   ];
 }
 
 export function describeCatch(content: Content | undefined, catchRecord: Catch): RecordDescription {
   const { lengthCm, weightKg, areaId, subareaId, origin, enhanced } = catchRecord;
-  const pinLocation = areaId && formatLocationNumber({ areaId, subareaId });
   const depthM = enhanced?.depthM;
   return [
     ['speciesId', formatSpeciesName(content, catchRecord.speciesId)],
@@ -36,7 +36,8 @@ export function describeCatch(content: Content | undefined, catchRecord: Catch):
     ['lengthCm', lengthCm === undefined ? undefined : t('lengthCm', { lengthCm })],
     ['weightKg', weightKg === undefined ? undefined : t('weightKg', { weightKg })],
     ['time', formatTime(catchRecord.time)],
-    ['pin', joinDetails([formatPin(catchRecord), pinLocation])],
+    ['pin', formatPin(catchRecord)],
+    ['tripLocation', areaId && formatLocationName(content, { areaId, subareaId })],
     ['origin', origin && t(`origins.${origin}`)],
     ['adiposeClipped', enhanced && t(`answers.${enhanced.adiposeClipped}`)],
     ['hatcheryMark', enhanced?.hatcheryMark],

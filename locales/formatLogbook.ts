@@ -7,6 +7,7 @@ import {
   type FishingLocation,
   type TripFields,
   type IsoInstant,
+  type Position,
 } from '@saltchuck/domain';
 import { compact } from 'es-toolkit/array';
 
@@ -46,15 +47,19 @@ export function formatElapsedTime(start: IsoInstant, now: Date): string {
   return i18n.t(`logbook.underWay.${parts.hours > 0 ? 'hoursAndMinutes' : 'minutes'}`, parts);
 }
 
-/** Formats a pin as "49.229° N, 123.911° W". Returns `undefined` for an empty pin. */
-export function formatPin({ lat, lon }: CatchPin): string | undefined {
-  if (lat === undefined || lon === undefined) return undefined;
+/** Formats a position as "49.229° N, 123.911° W". */
+export function formatCoordinates({ lat, lon }: Position, fractionDigits = 3): string {
   return i18n.t('logbook.location.coordinates', {
-    lat: Math.abs(lat).toFixed(3),
+    lat: Math.abs(lat).toFixed(fractionDigits),
     latHemisphere: lat < 0 ? 'S' : 'N',
-    lon: Math.abs(lon).toFixed(3),
+    lon: Math.abs(lon).toFixed(fractionDigits),
     lonHemisphere: lon < 0 ? 'W' : 'E',
   });
+}
+
+/** Returns `undefined` for an empty pin. */
+export function formatPin({ lat, lon }: CatchPin): string | undefined {
+  return lat === undefined || lon === undefined ? undefined : formatCoordinates({ lat, lon });
 }
 
 /** Says which location's rules apply when `pin` and `trip` disagree; otherwise `undefined`. */

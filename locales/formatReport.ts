@@ -1,7 +1,7 @@
 import { findSpecies, type CatchTotals, type Content, type ReportFilters } from '@saltchuck/domain';
 
 import { formatDate, formatSeason } from './formatDates';
-import { formatAreaName, formatSpeciesName } from './formatNames';
+import { formatAreaName, formatLocationNumber, formatSpeciesName } from './formatNames';
 import { i18n } from './i18n';
 
 export const REPORT_FILTER_NAMES = ['season', 'areaId', 'speciesId'] as const;
@@ -23,6 +23,17 @@ export function formatFilterValue(
         (content && findSpecies(content, value)?.commonName) ?? formatSpeciesName(content, value)
       );
   }
+}
+
+/** Like `formatFilterValue`, but as "Area 17" or "Halibut". */
+export function formatShortFilterValue(
+  content: Content | undefined,
+  filterName: keyof ReportFilters,
+  value: string | undefined,
+): string {
+  if (value && filterName === 'areaId') return formatLocationNumber({ areaId: value });
+  if (value && filterName === 'speciesId') return formatSpeciesName(content, value);
+  return formatFilterValue(content, filterName, value);
 }
 
 /** Formats `month`, given as `MM`, as "August" or "Aug". */

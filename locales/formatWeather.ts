@@ -7,10 +7,10 @@ import {
   type ForecastLocation,
   type IsoDate,
   type IsoInstant,
-  type Position,
 } from '@saltchuck/domain';
 
 import { formatDate, formatInstant, formatTime } from './formatDates';
+import { formatCoordinates } from './formatLogbook';
 import { i18n } from './i18n';
 
 const MAX_ADJACENT_PLACE_DISTANCE_KM = 20;
@@ -38,15 +38,6 @@ export function formatFetchTime(instant: IsoInstant, today: IsoDate): string {
   return isToday ? formatTime(instant) : formatInstant(instant, today);
 }
 
-function formatCoordinates({ lat, lon }: Position): string {
-  return i18n.t('weather.location.coordinates', {
-    lat: Math.abs(lat).toFixed(2),
-    latDirection: i18n.t(`weather.compass.${lat < 0 ? 'south' : 'north'}`),
-    lon: Math.abs(lon).toFixed(2),
-    lonDirection: i18n.t(`weather.compass.${lon < 0 ? 'west' : 'east'}`),
-  });
-}
-
 /** Formats `location` as "Tofino", "Off Nanaimo", "45 km from Tofino" or its coordinates. */
 export function formatForecastLocation(
   content: Content | undefined,
@@ -55,7 +46,7 @@ export function formatForecastLocation(
   if (location.placeName !== undefined) return location.placeName;
   const nearest = content && findNearestPlace(content, location);
   if (!nearest || nearest.distanceKm > MAX_REFERENCE_PLACE_DISTANCE_KM) {
-    return formatCoordinates(location);
+    return formatCoordinates(location, 2);
   }
   const place = nearest.place.name;
   return nearest.distanceKm <= MAX_ADJACENT_PLACE_DISTANCE_KM

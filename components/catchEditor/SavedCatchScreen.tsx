@@ -34,6 +34,7 @@ export function SavedCatchScreen({ catchId }: { catchId: string }): ReactElement
       <SubmittedRecordScreen
         title={t('catchEditor.detailsTitle')}
         subtitle={formatTripName(content, trip)}
+        speciesId={catchRecord.speciesId}
         description={describeCatch(content, catchRecord)}
       />
     );

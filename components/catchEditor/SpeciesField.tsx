@@ -14,15 +14,32 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, radii, sizes, spacing, tones } from '@/constants/theme';
 import { useOptionalContent } from '@/hooks/useContent';
+import { useHasMinWidth } from '@/hooks/useHasMinWidth';
 import { useSuggestedSpecies } from '@/hooks/useSuggestedSpecies';
 import { formatSpeciesName } from '@/locales/formatNames';
 import { playHaptic } from '@/services/device/haptics';
 
 const MAX_NAME_LINE_LENGTH = 10;
+/** In a narrower window, three tiles fit in a row only with smaller names and unequal widths. */
+const MIN_WIDE_LAYOUT_WIDTH = 375;
 
 /** Breaks a long name before its last word, so that three tiles still fit in one row. */
 function wrapName(name: string): string {
   return name.length > MAX_NAME_LINE_LENGTH ? name.replace(/ (\S+)$/, '\n$1') : name;
+}
+
+function TileLabel({ text, isSelected }: { text: string; isSelected?: boolean }): ReactElement {
+  const isWide = useHasMinWidth(MIN_WIDE_LAYOUT_WIDTH);
+  return (
+    <Text
+      variant={isWide ? 'strong' : 'footnote'}
+      weight="semibold"
+      color={isSelected ? 'primary' : 'textPrimary'}
+      align="center"
+    >
+      {text}
+    </Text>
+  );
 }
 
 interface SpeciesChoiceProps {
@@ -36,6 +53,7 @@ function SpeciesTile({
   onSelect,
 }: SpeciesChoiceProps & { speciesId: string }): ReactElement {
   const name = formatSpeciesName(useOptionalContent(), speciesId);
+  const isWide = useHasMinWidth(MIN_WIDE_LAYOUT_WIDTH);
   const isSelected = speciesId === selectedId;
   return (
     <Touchable
@@ -46,16 +64,14 @@ function SpeciesTile({
         playHaptic('selection');
         onSelect(speciesId);
       }}
-      style={[styles.tile, styles.speciesTile, isSelected && styles.selectedTile]}
+      style={[styles.tile, { minWidth: isWide ? '30%' : '26%' }, isSelected && styles.selectedTile]}
     >
       <View style={styles.picture}>
         <View style={styles.image}>
           <SpeciesImage speciesId={speciesId} width="100%" />
         </View>
       </View>
-      <Text variant="strong" color={isSelected ? 'primary' : 'textPrimary'} align="center">
-        {wrapName(name)}
-      </Text>
+      <TileLabel text={wrapName(name)} isSelected={isSelected} />
       {isSelected && (
         <View style={styles.checkMark}>
           <Icon name="check-circle" size="sm" color="primary" />
@@ -85,7 +101,7 @@ function AllSpeciesPicker({ selectedId, onSelect }: SpeciesChoiceProps): ReactEl
         <View style={styles.picture}>
           <Icon name="magnify" />
         </View>
-        <Text variant="strong">{t('catchEditor.species.all')}</Text>
+        <TileLabel text={t('catchEditor.species.all')} />
       </View>
     </ChoicePicker>
   );
@@ -100,7 +116,7 @@ export function SpeciesField({ control }: { control: Control<CatchDraft> }): Rea
 
   return (
     <Section title={title}>
-      <Row align="flex-start">
+      <Row align="stretch">
         <Row fill wrap align="stretch" role="radiogroup" aria-label={title}>
           {speciesIds.map((speciesId) => (
             <SpeciesTile key={speciesId} speciesId={speciesId} {...choiceProps} />
@@ -118,6 +134,8 @@ export function SpeciesField({ control }: { control: Control<CatchDraft> }): Rea
 
 const styles = StyleSheet.create({
   tile: {
+    flexGrow: 1,
+    flexShrink: 1,
     minWidth: sizes.row,
     alignItems: 'center',
     justifyContent: 'center',
@@ -128,7 +146,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  speciesTile: { flexGrow: 1, flexShrink: 1, minWidth: '26%' },
   selectedTile: {
     borderColor: colors.primary,
     backgroundColor: tones.primary.tint,

@@ -28,7 +28,7 @@ export function GuideDeadline({
     <Text color="textSecondary">
       <Text variant="strong" color="danger">
         {formatDeadline(getGuideDueDate(trip.date), today)}
-      </Text>
+      </Text>{' '}
       {failureText}
     </Text>
   );

@@ -75,7 +75,7 @@ function GuideTripDetail({ trip }: { trip: Trip }): ReactElement {
           tone="primary"
           icon="lock"
           title={t('guide.trip.lockedTitle', { time: formatInstant(trip.submittedAt, today) })}
-          text={t('guide.trip.lockedText')}
+          text={t('logbook.submitted.text')}
         />
       )}
       <ClientLicences trip={trip} form={isEditable ? licenceForm : undefined} />

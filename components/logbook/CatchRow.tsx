@@ -16,7 +16,7 @@ import { joinDetails, preventLineBreaks } from '@/locales/formatLogbook';
 import { formatSpeciesName } from '@/locales/formatNames';
 
 /** With less width than this for the text, the pill moves below it. */
-const MIN_TEXT_WIDTH = 132;
+const MIN_TEXT_WIDTH = 102;
 
 export const CATCH_PICTURE_WIDTH = 74;
 /** The left margin of a divider between catch rows. */

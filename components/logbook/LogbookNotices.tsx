@@ -34,7 +34,7 @@ export function LogbookNotices(): ReactElement {
           tone="warning"
           icon="sync-alert"
           title={t('logbook.conflicts.noticeTitle')}
-          text={t('logbook.conflicts.noticeText', { trip: formatTripName(content, trip) })}
+          text={formatTripName(content, trip)}
           onPress={() => router.push(`/trip/${trip.id}/conflicts`)}
         />
       ))}

@@ -3,9 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDeviceStore, useUserStore } from '@/hooks/useStores';
 
@@ -26,10 +25,15 @@ export function OrphanedCatches({ conflicts }: { conflicts: TripConflicts }): Re
   });
 
   return (
-    <Section title={t('logbook.conflicts.orphans.title', { count: orphanedCatches.length })}>
-      <Text color="textSecondary">
-        {t(`logbook.conflicts.orphans.${tripStatus === 'submitted' ? 'submitted' : 'deleted'}`)}
-      </Text>
+    <>
+      <Notice
+        tone="warning"
+        icon="sync-alert"
+        title={t('logbook.conflicts.orphans.title', { count: orphanedCatches.length })}
+        text={t(
+          `logbook.conflicts.orphans.${tripStatus === 'submitted' ? 'submitted' : 'deleted'}`,
+        )}
+      />
       <RowGroup inset={CATCH_ROW_TEXT_INSET}>
         {orphanedCatches.map((catchRecord) => (
           <CatchRow key={catchRecord.id} catchRecord={catchRecord} />
@@ -57,6 +61,6 @@ export function OrphanedCatches({ conflicts }: { conflicts: TripConflicts }): Re
           onClose={() => setIsConfirming(false)}
         />
       )}
-    </Section>
+    </>
   );
 }

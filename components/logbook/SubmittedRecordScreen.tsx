@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SpeciesImage } from '@/components/content/SpeciesImage';
 import { Card } from '@/components/ui/Card';
 import { StackHeader } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
@@ -12,6 +13,8 @@ import { RecordFields } from './RecordFields';
 interface SubmittedRecordScreenProps {
   title: string;
   subtitle?: string;
+  /** Absent for a trip. */
+  speciesId?: string;
   description: RecordDescription;
 }
 
@@ -19,11 +22,17 @@ interface SubmittedRecordScreenProps {
 export function SubmittedRecordScreen({
   title,
   subtitle,
+  speciesId,
   description,
 }: SubmittedRecordScreenProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen header={<StackHeader title={title} subtitle={subtitle} />}>
+      {speciesId !== undefined && (
+        <Card hero="teal" isPadded>
+          <SpeciesImage speciesId={speciesId} width="100%" />
+        </Card>
+      )}
       <Notice
         tone="primary"
         icon="lock-check-outline"

@@ -18,7 +18,7 @@ import { formatCatchTotals, joinDetails, preventBreaksAtDashes } from '@/locales
 import { formatLocationName } from '@/locales/formatNames';
 
 /** With less width than this for the text, the sync state moves below it. */
-const MIN_TEXT_WIDTH = 140;
+const MIN_TEXT_WIDTH = 112;
 
 const SYNC_STATE_STYLES = {
   local: { icon: 'cloud-upload-outline', color: 'warning' },

@@ -7,7 +7,11 @@ import { StyleSheet, View } from 'react-native';
 import { MenuChip } from '@/components/ui/Chip';
 import { ChoicePicker } from '@/components/ui/ChoicePicker';
 import { useOptionalContent } from '@/hooks/useContent';
-import { formatFilterValue, REPORT_FILTER_NAMES } from '@/locales/formatReport';
+import {
+  formatFilterValue,
+  formatShortFilterValue,
+  REPORT_FILTER_NAMES,
+} from '@/locales/formatReport';
 import { playHaptic } from '@/services/device/haptics';
 
 const UNFILTERED_VALUE = '';
@@ -36,18 +40,19 @@ export function ReportFilterRow({
       }),
     );
     return (
-      <ChoicePicker
-        key={filterName}
-        label={t(`report.filters.${filterName}.label`)}
-        choices={choices}
-        value={selectedValue}
-        onChange={(value) => {
-          playHaptic('selection');
-          onChange({ ...filters, [filterName]: value === UNFILTERED_VALUE ? undefined : value });
-        }}
-      >
-        <MenuChip label={formatFilterValue(content, filterName, selectedValue)} />
-      </ChoicePicker>
+      <View key={filterName} style={styles.filter}>
+        <ChoicePicker
+          label={t(`report.filters.${filterName}.label`)}
+          choices={choices}
+          value={selectedValue}
+          onChange={(value) => {
+            playHaptic('selection');
+            onChange({ ...filters, [filterName]: value === UNFILTERED_VALUE ? undefined : value });
+          }}
+        >
+          <MenuChip label={formatShortFilterValue(content, filterName, selectedValue)} />
+        </ChoicePicker>
+      </View>
     );
   }
 
@@ -56,4 +61,5 @@ export function ReportFilterRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  filter: { flexGrow: 1 },
 });

@@ -20,7 +20,7 @@ function LegendLabel({ disposition }: Pick<Catch, 'disposition'>): ReactElement 
   return (
     <Row gap="xs">
       <View style={[styles.swatch, { backgroundColor: SERIES_COLORS[disposition] }]} />
-      <Text variant="footnote">{t(`report.${disposition}`)}</Text>
+      <Text variant="footnote">{t(`logbook.dispositions.${disposition}`)}</Text>
     </Row>
   );
 }
@@ -35,7 +35,10 @@ export function TotalsCard({ report }: { report: CatchReport }): ReactElement {
         stats={[
           { value: formatCount(totals.kept), label: <LegendLabel disposition="kept" /> },
           { value: formatCount(totals.released), label: <LegendLabel disposition="released" /> },
-          { value: formatCount(tripCount), label: t('report.trips', { count: tripCount }) },
+          {
+            value: formatCount(tripCount),
+            label: t('logbook.summary.trips', { count: tripCount }),
+          },
         ]}
       />
       {guidedTotal > 0 && (

@@ -12,6 +12,20 @@ import { formatTenths, formatWholeNumber, formatWindLabel } from '@/locales/form
 
 import { WindCompass } from './WindCompass';
 
+const SKY_ICONS = {
+  clear: 'weather-sunny',
+  partlyCloudy: 'weather-partly-cloudy',
+  overcast: 'weather-cloudy',
+  fog: 'weather-fog',
+  drizzle: 'weather-rainy',
+  freezingDrizzle: 'weather-snowy-rainy',
+  rain: 'weather-pouring',
+  freezingRain: 'weather-snowy-rainy',
+  showers: 'weather-rainy',
+  snow: 'weather-snowy',
+  thunderstorm: 'weather-lightning',
+} as const;
+
 interface MeasurementProps {
   icon: IconName;
   label: string;
@@ -64,8 +78,14 @@ export function ConditionsCard({ conditions, isStale }: ConditionsCardProps): Re
             label={t('weather.present.temperatureLabel')}
             value={t('weather.present.temperature', { degrees: formatWholeNumber(temperatureC) })}
           />
+          {sky && (
+            <Measurement
+              icon={SKY_ICONS[sky]}
+              label={t('weather.present.skyLabel')}
+              value={t(`weather.sky.${sky}`)}
+            />
+          )}
         </Row>
-        {sky && <Text variant="footnote">{t(`weather.sky.${sky}`)}</Text>}
         {isStale && <Text variant="footnote">{t('weather.present.cached')}</Text>}
       </Column>
       <WindCompass fromDegrees={windDirectionDegrees} />
@@ -82,5 +102,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
   },
   speed: { columnGap: spacing.sm, rowGap: 0 },
-  measurements: { columnGap: spacing.md, rowGap: 0, marginBottom: spacing.xxs },
+  measurements: { columnGap: spacing.md, rowGap: spacing.xs, marginBottom: spacing.xxs },
 });

@@ -44,8 +44,8 @@ export function renderRankingTable(
       <thead>
         <tr>
           <th>${i18n.t(`report.filters.${groupedBy}.label`)}</th>
-          <th class="align-right">${i18n.t('report.kept')}</th>
-          <th class="align-right">${i18n.t('report.released')}</th>
+          <th class="align-right">${i18n.t('logbook.dispositions.kept')}</th>
+          <th class="align-right">${i18n.t('logbook.dispositions.released')}</th>
           <th class="align-right">${i18n.t('report.document.total')}</th>
         </tr>
       </thead>

@@ -31,15 +31,15 @@ function renderTotals({ totals, tripCount, guidedTotal }: CatchReport): Html {
   return html`<div class="row totals">
       <div class="fill total">
         <b>${formatCount(totals.kept)}</b>
-        <span class="swatch kept"></span>${i18n.t('report.kept')}
+        <span class="swatch kept"></span>${i18n.t('logbook.dispositions.kept')}
       </div>
       <div class="fill total">
         <b>${formatCount(totals.released)}</b>
-        <span class="swatch released"></span>${i18n.t('report.released')}
+        <span class="swatch released"></span>${i18n.t('logbook.dispositions.released')}
       </div>
       <div class="fill total">
         <b>${formatCount(tripCount)}</b>
-        ${i18n.t('report.trips', { count: tripCount })}
+        ${i18n.t('logbook.summary.trips', { count: tripCount })}
       </div>
     </div>
     <small>${guidedTotal > 0 && i18n.t('report.guidedNote', { guidedTotal })}</small>`;
