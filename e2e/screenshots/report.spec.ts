@@ -7,6 +7,7 @@ import {
   getVisibleText,
   openTab,
   pressButton,
+  scrollToText,
   signIn,
   test,
 } from '../support/app';
@@ -35,7 +36,7 @@ test('report', async ({ page }) => {
 
   await page.getByRole('combobox', { name: 'Season' }).selectOption({ label: 'All seasons' });
   await savePdf(page, 'report');
-  await getVisibleText(page, 'Top areas').evaluate((title) => title.scrollIntoView());
+  await scrollToText(page, 'Top areas');
   await captureScreen(page, 'report-rankings');
 
   await page.getByRole('combobox', { name: 'Area' }).selectOption('17');

@@ -2,8 +2,8 @@ import { buildCatch, buildTrip, buildUser, buildUuid } from '@saltchuck/domain/t
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { BackendError } from '@/services/backend/backendError';
-import { logbookServer } from '@/tests/support/logbookServer';
-import { advanceTime, enterText, pressControl, renderApp } from '@/tests/support/renderApp';
+import { readServerLogbook } from '@/tests/support/logbookScreens';
+import { enterText, pressControl, renderApp } from '@/tests/support/renderApp';
 import { seedLogbook } from '@/tests/support/seedLogbook';
 
 const GUIDE = buildUser({ role: 'guide', guideCertNumber: 'CTAG2001' });
@@ -123,9 +123,8 @@ describe('guided trip', () => {
     await pressControl('Add to trip');
     expect(screen.getByText('2 numbers added, 1 repeat skipped')).toBeOnTheScreen();
     await pressControl('Remove 2638845017');
-    await advanceTime();
 
-    expect(logbookServer.remote.readLogbook(GUIDE.id).trips).toMatchObject([
+    expect((await readServerLogbook()).trips).toMatchObject([
       { clientLicenceNumbers: ['2648109357', '2671190452'] },
     ]);
   });

@@ -30,7 +30,7 @@ describe('trips', () => {
     await pickDateTime('Date', '2026-08-10');
     await pressControl('Save trip');
 
-    expect(readServerLogbook()).toMatchObject({
+    expect(await readServerLogbook()).toMatchObject({
       trips: [{ date: '2026-08-10', startTime: '2026-08-10T13:00:00.000Z' }],
       catches: [{ time: '2026-08-10T16:00:00.000Z' }],
     });
@@ -76,7 +76,7 @@ describe('trips', () => {
 
     await pressControl('Save trip');
 
-    expect(readServerLogbook().trips).toMatchObject([{ guided, subareaId: '17-1' }]);
+    expect((await readServerLogbook()).trips).toMatchObject([{ guided, subareaId: '17-1' }]);
   });
 
   it.each([
@@ -89,8 +89,8 @@ describe('trips', () => {
     await pressControl(buttonName);
     await pressControl('Delete');
 
-    expect(readServerLogbook().catches).toEqual([]);
-    expect(readServerLogbook().trips).toHaveLength(tripCount);
+    expect((await readServerLogbook()).catches).toEqual([]);
+    expect((await readServerLogbook()).trips).toHaveLength(tripCount);
   });
 
   it('ends the trip under way from the bar above the tabs', async () => {
@@ -101,7 +101,9 @@ describe('trips', () => {
     await pressControl('End trip');
 
     expect(screen.queryByText('Trip under way')).toBeNull();
-    expect(readServerLogbook().trips).toMatchObject([{ endTime: '2026-08-15T16:00:00.000Z' }]);
+    expect((await readServerLogbook()).trips).toMatchObject([
+      { endTime: '2026-08-15T16:00:00.000Z' },
+    ]);
   });
 
   it.each([TRIP_URL, CATCH_URL, `/catch/new?tripId=${buildTrip().id}`])(
@@ -175,7 +177,7 @@ describe('conflict review', () => {
     await pressControl(buttonName);
 
     expect(screen.getByText('Nothing left to review')).toBeOnTheScreen();
-    expect(readServerLogbook().catches).toMatchObject([{ lengthCm }]);
+    expect((await readServerLogbook()).catches).toMatchObject([{ lengthCm }]);
   });
 
   it('moves an unsynced catch of a deleted trip to a new trip', async () => {
@@ -188,7 +190,7 @@ describe('conflict review', () => {
 
     await pressControl('Move to a new trip');
 
-    expect(readServerLogbook()).toMatchObject({
+    expect(await readServerLogbook()).toMatchObject({
       trips: [{ areaId: '17' }],
       catches: [{ lengthCm: 70 }],
     });
