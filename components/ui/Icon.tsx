@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { colors, iconSizes, type ColorName } from '@/constants/theme';
 
@@ -15,8 +15,12 @@ interface IconProps {
 }
 
 /** Decorative: the text or the control around it carries the accessible label. */
-export function Icon({ name, size = 'lg', color = 'textSecondary' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 'lg',
+  color = 'textSecondary',
+}: IconProps): ReactElement {
   return (
     <MaterialDesignIcons aria-hidden name={name} size={iconSizes[size]} color={colors[color]} />
   );
-}
+});

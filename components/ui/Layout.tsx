@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit/object';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
@@ -12,24 +13,39 @@ interface LayoutProps extends ViewProps {
 }
 
 export function Column({ gap, align, justify, fill, style, ...props }: LayoutProps): ReactElement {
-  const layout = { gap: gap && spacing[gap], alignItems: align, justifyContent: justify };
-  return <View style={[layout, fill && styles.fill, style]} {...props} />;
+  return (
+    <View
+      style={[
+        gap && gapStyles[gap],
+        align && { alignItems: align },
+        justify && { justifyContent: justify },
+        fill && styles.fill,
+        style,
+      ]}
+      {...props}
+    />
+  );
 }
 
 export function Row({
   gap = 'sm',
-  align = 'center',
   wrap,
   style,
   ...props
 }: LayoutProps & { wrap?: boolean }): ReactElement {
   return (
-    <Column gap={gap} align={align} style={[styles.row, wrap && styles.wrap, style]} {...props} />
+    <Column
+      gap={gap}
+      style={[styles.row, !props.align && styles.centered, wrap && styles.wrap, style]}
+      {...props}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
+  centered: { alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
 });
+const gapStyles = StyleSheet.create(mapValues(spacing, (gap) => ({ gap })));

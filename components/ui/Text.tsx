@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit/object';
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
@@ -31,10 +32,10 @@ export function Text({
       maxFontSizeMultiplier={maxFontScales[variant]}
       style={[
         styles.text,
-        textStyles[variant],
-        color && { color: colors[color] },
-        weight && { fontFamily: fonts[weight] },
-        align && { textAlign: align },
+        variantStyles[variant],
+        color && colorStyles[color],
+        weight && weightStyles[weight],
+        align && styles[align],
         style,
       ]}
       {...props}
@@ -44,4 +45,9 @@ export function Text({
 
 const styles = StyleSheet.create({
   text: { color: colors.textPrimary, flexShrink: 1 },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
 });
+const variantStyles = StyleSheet.create(textStyles);
+const colorStyles = StyleSheet.create(mapValues(colors, (color) => ({ color })));
+const weightStyles = StyleSheet.create(mapValues(fonts, (fontFamily) => ({ fontFamily })));

@@ -9,14 +9,31 @@ const OUTPUT_DIRECTORY = 'build/screenshots';
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 const LAYOUT_DELAY_MS = 400;
 
-/** Approximates a system text size of 200%, which a browser does not apply to the preview. */
-const LARGE_TEXT_CSS = Object.entries(textStyles)
-  .map(([variant, { fontSize, lineHeight }]) => {
+/** Maps a text style's declaration, such as `font-size: 15px;`, to the one at 200% text size. */
+const LARGE_TEXT_DECLARATIONS = Object.fromEntries(
+  Object.entries(textStyles).flatMap(([variant, { fontSize, lineHeight }]) => {
     const scale = maxFontScales[variant as TextVariant];
-    return `[style*="Inter_"][style*="font-size: ${fontSize}px"] {
-      font-size: ${fontSize * scale}px !important; line-height: ${lineHeight * scale}px !important }`;
-  })
-  .join('\n');
+    return [
+      [`font-size: ${fontSize}px;`, `font-size: ${fontSize * scale}px`],
+      [`line-height: ${lineHeight}px;`, `line-height: ${lineHeight * scale}px`],
+    ];
+  }),
+);
+
+/** Approximates a system text size of 200%, which a browser does not apply to the preview. */
+async function buildLargeTextCss(page: Page): Promise<string> {
+  const rules = await page.evaluate(() =>
+    [...document.styleSheets]
+      .flatMap((sheet) => [...sheet.cssRules])
+      .filter((rule) => rule instanceof CSSStyleRule)
+      .map(({ selectorText, style }) => ({ selectorText, declaration: style.cssText })),
+  );
+  const textRules = rules.filter(({ declaration }) => declaration in LARGE_TEXT_DECLARATIONS);
+  expect(textRules, 'style rules of the text styles').not.toEqual([]);
+  return textRules
+    .map((rule) => `${rule.selectorText} { ${LARGE_TEXT_DECLARATIONS[rule.declaration]} }`)
+    .join('\n');
+}
 
 async function findAccessibilityViolations(page: Page): Promise<string[]> {
   await page.evaluate(axe.source);
@@ -41,7 +58,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   await saveScreenshot(page, '390', name);
   expect.soft(await findAccessibilityViolations(page), `accessibility of ${name}`).toEqual([]);
 
-  const largeTextStyle = await page.addStyleTag({ content: LARGE_TEXT_CSS });
+  const largeTextStyle = await page.addStyleTag({ content: await buildLargeTextCss(page) });
   await saveScreenshot(page, 'large-text', name);
   await largeTextStyle.evaluate((style) => style.parentNode?.removeChild(style));
 
