@@ -3,20 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StaleContentNotice } from '@/components/content/StaleContentNotice';
-import { FormErrorSummary } from '@/components/logbook/FormErrorSummary';
-import { WriteFailureNotice } from '@/components/logbook/WriteFailureNotice';
-import { Button } from '@/components/ui/Button';
 import { DeferredUpdates } from '@/components/ui/Deferred';
-import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useCatchForm } from '@/hooks/useCatchForm';
 import { useOptionalContent } from '@/hooks/useContent';
-import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 
+import { CatchEditorFooter } from './CatchEditorFooter';
 import { CatchEditorHeader } from './CatchEditorHeader';
-import { CatchNotices } from './CatchNotices';
 import { DetailFields } from './DetailFields';
 import { DispositionField } from './DispositionField';
 import { EnhancedFields } from './EnhancedFields';
@@ -35,32 +30,15 @@ interface CatchEditorProps {
 export function CatchEditor({ initialDraft, isRestored = false }: CatchEditorProps): ReactElement {
   const { t } = useTranslation();
   const content = useOptionalContent();
-  const isKeyboardVisible = useIsKeyboardVisible();
   const catchForm = useCatchForm(initialDraft, isRestored);
-  const { form, draft, isNewTrip, isEnhancedEditable, wildDailyLimit, saveAction } = catchForm;
+  const { form, draft, isNewTrip, isEnhancedEditable, wildDailyLimit } = catchForm;
   const { control, formState } = form;
   const isAreaDetected = getCertainLocation(draft.fix) !== undefined;
 
   return (
     <Screen
       header={<CatchEditorHeader catchForm={catchForm} />}
-      footer={
-        <>
-          <CatchNotices
-            notices={catchForm.notices}
-            isCollapsed={isKeyboardVisible || saveAction.status === 'failed'}
-          />
-          <WriteFailureNotice operation="save" action={saveAction} />
-          <FormErrorSummary errors={formState.errors} />
-          <Button
-            label={t('catchEditor.save')}
-            isLoading={
-              saveAction.status === 'pending' || catchForm.photoPicker.status === 'pending'
-            }
-            onPress={catchForm.submitForm}
-          />
-        </>
-      }
+      footer={<CatchEditorFooter catchForm={catchForm} errors={formState.errors} />}
     >
       {isRestored && (
         <Notice
@@ -92,11 +70,6 @@ export function CatchEditor({ initialDraft, isRestored = false }: CatchEditorPro
         {isEnhancedEditable && <EnhancedFields catchForm={catchForm} />}
         {isNewTrip && isAreaDetected && <NewTripAreaField catchForm={catchForm} />}
       </DeferredUpdates>
-      <DiscardGuard
-        hasUnsavedChanges={catchForm.hasUnsavedChanges}
-        isFinished={catchForm.isFinished}
-        onDiscard={catchForm.discardDraft}
-      />
     </Screen>
   );
 }

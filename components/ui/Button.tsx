@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { colors, radii, sizes, spacing, type ColorName } from '@/constants/theme';
@@ -40,6 +40,8 @@ export function Button({
   accessibilityLabel = label,
   style,
 }: ButtonProps): ReactElement {
+  // Deferred, so that an action that ends at once, such as a local write, shows no spinner.
+  const hasSpinner = useDeferredValue(isLoading) && isLoading;
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -48,7 +50,7 @@ export function Button({
       onPress={() => !isLoading && onPress()}
       style={[styles.button, styles[variant], isCompact && styles.compact, style]}
     >
-      {isLoading ? (
+      {hasSpinner ? (
         <ActivityIndicator aria-hidden color={colors[color]} />
       ) : (
         icon && <Icon name={icon} size="md" color={color} />
