@@ -5,6 +5,9 @@ import { useCallback, useMemo, useState } from 'react';
 import { useToday } from './useClock';
 import { useUserStore } from './useStores';
 
+/** Limits the rows that are built and laid out again after each save. */
+const PAGE_ITEM_COUNT = 30;
+
 /** One row of the list. A section's rows form one card, from its `isFirst` row to its `isLast`. */
 export type LogbookRowData =
   | { type: 'section'; date: IsoDate; catchCount: number }
@@ -27,6 +30,7 @@ function listExpandedItems(trip: Trip, catches: Catch[], isLast: boolean): Logbo
 /** Flattens the trips into sections for today and each month. Today's trips start expanded. */
 export function useLogbookItems(): {
   items: LogbookItem[];
+  loadNextPage: () => void;
   setTripExpanded: (tripId: string, isExpanded: boolean) => void;
 } {
   const today = useToday();
@@ -34,6 +38,7 @@ export function useLogbookItems(): {
   const trips = useUserStore('logbook', (state) => state.trips);
   const catchesByTripId = useUserStore('logbook', (state) => state.catchesByTripId);
   const [isExpandedByTripId, setIsExpandedByTripId] = useState<Record<string, boolean>>({});
+  const [maxItemCount, setMaxItemCount] = useState(PAGE_ITEM_COUNT);
 
   const items = useMemo(() => {
     const getCatches = (trip: Trip): Catch[] => catchesByTripId[trip.id] ?? [];
@@ -51,18 +56,25 @@ export function useLogbookItems(): {
     const sections = groupBy(trips, ({ date }) =>
       date === today ? date : `${date.slice(0, 7)}-01`,
     );
-    return Object.entries(sections).flatMap(([date, sectionTrips]): LogbookItem[] => {
+    const loadedItems: LogbookItem[] = [];
+    for (const [date, sectionTrips] of Object.entries(sections)) {
+      if (loadedItems.length >= maxItemCount) break;
       const { kept, released } = sumCatches(sectionTrips.flatMap(getCatches));
-      return [
+      loadedItems.push(
         { type: 'section', key: date, date, catchCount: kept + released },
         ...sectionTrips.flatMap(listTripItems),
-      ];
-    });
-  }, [trips, catchesByTripId, isExpandedByTripId, today]);
+      );
+    }
+    return loadedItems.slice(0, maxItemCount);
+  }, [trips, catchesByTripId, isExpandedByTripId, today, maxItemCount]);
 
   const setTripExpanded = useCallback((tripId: string, isExpanded: boolean) => {
     setIsExpandedByTripId((previous) => ({ ...previous, [tripId]: isExpanded }));
   }, []);
 
-  return { items, setTripExpanded };
+  return {
+    items,
+    loadNextPage: () => setMaxItemCount(items.length + PAGE_ITEM_COUNT),
+    setTripExpanded,
+  };
 }

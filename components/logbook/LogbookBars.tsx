@@ -1,6 +1,6 @@
 import { sumCatches, type CatchDraft, type Trip } from '@saltchuck/domain';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -112,7 +112,7 @@ function TripUnderWayBar({ trip }: { trip: Trip }): ReactElement {
 }
 
 /** The bars above the tabs: a restored draft and the trip under way. */
-export function LogbookBars(): ReactElement {
+export const LogbookBars = memo(function LogbookBars(): ReactElement {
   const draft = useUserStore('catchDrafts', (state) => state.restoredDrafts[0]);
   const trip = useTripUnderWay();
   return (
@@ -121,7 +121,7 @@ export function LogbookBars(): ReactElement {
       {trip && <TripUnderWayBar key={trip.id} trip={trip} />}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { borderRadius: 0, borderWidth: 0, borderTopWidth: 1 },

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,30 +20,48 @@ const TABS = [
   },
 ] as const;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+interface TabButtonProps {
+  tab: (typeof TABS)[number];
+  isSelected: boolean;
+  navigation: BottomTabBarProps['navigation'];
+}
+
+const TabButton = memo(function TabButton({
+  tab,
+  isSelected,
+  navigation,
+}: TabButtonProps): ReactElement {
   const { t } = useTranslation();
+  const color = isSelected ? 'primary' : 'textMuted';
+  const label = t(`shell.tabs.${tab.routeName}`);
+  return (
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={() => navigation.navigate(tab.routeName)}
+      style={styles.tab}
+    >
+      <Icon name={isSelected ? tab.selectedIcon : tab.icon} color={color} />
+      <Text variant="tab" color={color} numberOfLines={1}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+});
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const selectedRouteName = state.routes[state.index]?.name;
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {TABS.map(({ routeName, icon, selectedIcon }) => {
-        const isSelected = state.routes[state.index]?.name === routeName;
-        const color = isSelected ? 'primary' : 'textMuted';
-        const label = t(`shell.tabs.${routeName}`);
-        return (
-          <Touchable
-            key={routeName}
-            role="tab"
-            aria-label={label}
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(routeName)}
-            style={styles.tab}
-          >
-            <Icon name={isSelected ? selectedIcon : icon} color={color} />
-            <Text variant="tab" color={color} numberOfLines={1}>
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {TABS.map((tab) => (
+        <TabButton
+          key={tab.routeName}
+          tab={tab}
+          isSelected={tab.routeName === selectedRouteName}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }
