@@ -1,6 +1,6 @@
-export * from './compass';
-export * from './detection';
-export * from './places';
+export { getCompassDirection, type CompassDirection } from './compass';
+export { detectArea, locateFix, type AreaDetection } from './detection';
+export { findNearestPlace } from './places';
 export {
   doBoxesOverlap,
   getBoundingBox,
@@ -8,6 +8,12 @@ export {
   getRings,
   measureProximity,
 } from './polygons';
-export * from './projection';
-export * from './search';
-export * from './subareaRanges';
+export {
+  getMapAspectRatio,
+  getMapWidthKm,
+  isWithinBounds,
+  projectPosition,
+  unprojectPoint,
+} from './projection';
+export { searchAreas, type AreaSearchResult } from './search';
+export { groupConsecutiveSubareas } from './subareaRanges';

@@ -1,3 +1,32 @@
-export * from './lookup';
-export * from './schemas';
-export * from './sections';
+export { findArea, findSpecies, isContentStale } from './lookup';
+export {
+  aggregateLimitSchema,
+  areaSchema,
+  closureSchema,
+  contentSourceSchema,
+  imageUrlSchema,
+  placeSchema,
+  regulationSchema,
+  SPECIES_GROUPS,
+  speciesSchema,
+  WATER_PATH_WIDTH,
+  type AggregateLimit,
+  type Area,
+  type Closure,
+  type Content,
+  type KeyMark,
+  type Place,
+  type Regulation,
+  type Species,
+  type SpeciesGroup,
+  type StampArtwork,
+} from './schemas';
+export {
+  assembleContent,
+  contentManifestSchema,
+  contentSectionSchema,
+  sectionHashSchema,
+  splitContent,
+  type ContentManifest,
+  type ContentSection,
+} from './sections';

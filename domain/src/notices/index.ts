@@ -1,3 +1,3 @@
-export * from './evaluateCatch';
-export * from './origin';
-export * from './types';
+export { evaluateCatch } from './evaluateCatch';
+export { getCatchOrigin } from './origin';
+export type { CatchNotice } from './types';

@@ -8,5 +8,10 @@ export { listKeptCatches, type KeptCatch } from './keptCatches';
 export { findRegulations, type RegulationQuery } from './lookup';
 export { getEffectiveStatus } from './status';
 export type { RegulationTerms, RuleVariant, SpeciesRule, SpeciesStatus } from './status';
-export * from './summary';
-export * from './timeline';
+export {
+  findOpenRule,
+  getSpeciesSummary,
+  type SpeciesSummary,
+  type SpeciesSummaryType,
+} from './summary';
+export { findNextChange, getSeasonTimeline, type SeasonSegment } from './timeline';

@@ -1,3 +1,10 @@
-export * from './catchReport';
-export * from './chartLayout';
-export * from './filterOptions';
+export {
+  computeCatchReport,
+  type CatchReport,
+  type ReportEntry,
+  type ReportFilters,
+  type ReportGroup,
+  type ReportTotals,
+} from './catchReport';
+export { computeChartColumns, type ChartColumn } from './chartLayout';
+export { listReportFilterOptions, type ReportFilterOptions } from './filterOptions';

@@ -1,1 +1,1 @@
-export * from './search';
+export { searchSpecies, type SpeciesSearchResult } from './search';

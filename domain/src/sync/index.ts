@@ -1,13 +1,47 @@
-export * from './conflicts';
-export * from './edits';
+export {
+  findTripConflicts,
+  getConflictTripId,
+  hasConflicts,
+  keepCurrentVersion,
+  restoreOtherVersion,
+  type TripConflicts,
+  type VersionConflict,
+} from './conflicts';
+export {
+  applyCatchDeletion,
+  applyCatchEdit,
+  applyTripDeletion,
+  applyTripEdit,
+  markSubmitFailed,
+  markTripSubmitted,
+  type CatchFields,
+  type TripFields,
+} from './edits';
 export { createTripEntry, findCatchRecord, findLiveTrip } from './entries';
-export * from './LogbookError';
-export * from './merge';
-export * from './orphanMoves';
+export { LogbookError } from './LogbookError';
+export { mergeServerVersions } from './merge';
+export { copyOrphans, deriveMovedId } from './orphanMoves';
 export { clearOrphans, removeOrphans } from './orphans';
-export * from './photoTasks';
-export * from './push';
-export * from './schemas';
-export * from './selectors';
-export * from './sharing';
+export {
+  completePhotoTask,
+  listQueuedPhotoKeys,
+  listReferencedPhotoKeys,
+  listUploadablePhotoKeys,
+  queueEditPhotoTasks,
+  queueMergePhotoTasks,
+} from './photoTasks';
+export { isPushNeeded, listCatchIdsToPush, mergePushResult, selectWrites } from './push';
+export {
+  catchVersionSchema,
+  tripEntrySchema,
+  tripVersionSchema,
+  type CatchVersion,
+  type PhotoTask,
+  type RecordVersion,
+  type TripEntry,
+  type TripVersion,
+  type VersionSet,
+} from './schemas';
+export { hasLocalChanges, selectCatches, selectTrip } from './selectors';
+export { listCatchesToShare, markCatchShared } from './sharing';
 export { isLive } from './versions';
