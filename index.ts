@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { once } from 'es-toolkit/function';
 import { registerRootComponent } from 'expo';
 import { getReactNativePersistence } from 'firebase/auth';
 
@@ -17,14 +18,17 @@ const settings = firebaseSettingsSchema.parse({
   projectId: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
   functionsUrl: process.env.EXPO_PUBLIC_FUNCTIONS_URL,
 });
-const clients = createFirebaseClients(settings, getReactNativePersistence(AsyncStorage));
+// Firebase starts with the first request, after the first screen shows.
+const getClients = once(() =>
+  createFirebaseClients(settings, getReactNativePersistence(AsyncStorage)),
+);
 
 registerRootComponent(
   createApp({
     ...deviceServices,
-    backend: createBackend(clients),
-    logbookRemote: createFirestoreLogbookRemote(clients.firestore),
-    mediaStore: createFirestoreMediaStore(clients.firestore),
+    backend: createBackend(getClients),
+    logbookRemote: createFirestoreLogbookRemote(() => getClients().firestore),
+    mediaStore: createFirestoreMediaStore(() => getClients().firestore),
     pushService: createExpoPushService(),
   }),
 );

@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 
+import { once } from 'es-toolkit/function';
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
@@ -19,13 +20,13 @@ import { previewServices } from './preview/previewServices';
 enableScreens();
 
 const device = Platform.OS === 'web' ? previewServices : deviceServices;
-const clients = createEmulatorClients();
+const getClients = once(createEmulatorClients);
 const pushService = createFakePushService();
 
 const App = createApp({
   ...device,
-  backend: createBackend(clients),
-  logbookRemote: createFirestoreLogbookRemote(clients.firestore),
+  backend: createBackend(getClients),
+  logbookRemote: createFirestoreLogbookRemote(() => getClients().firestore),
   mediaStore: createFakeMediaStore(device.fileStore),
   pushService,
 });

@@ -1,4 +1,5 @@
 import { userSchema, type CallableRequest, type User } from '@saltchuck/domain';
+import { once } from 'es-toolkit/function';
 import { isEqual } from 'es-toolkit/predicate';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
@@ -54,7 +55,15 @@ export function createAccountStore(
       }
     }
 
+    const subscribeToAuth = once(() => {
+      const unsubscribe = backend.onAuthChange((userId) =>
+        set({ isSignInRequired: userId !== initialUser.id }),
+      );
+      signal.addEventListener('abort', unsubscribe);
+    });
+
     async function syncAccount(): Promise<void> {
+      subscribeToAuth();
       const initialChangeCount = changeCount;
       const serverUser = await fetchUser();
       if (changeCount !== initialChangeCount) return;
@@ -78,10 +87,6 @@ export function createAccountStore(
       async load() {
         const account = await storage.readValue(ACCOUNT_KEY, storedAccountSchema);
         if (account) set(account);
-        const unsubscribe = backend.onAuthChange((userId) =>
-          set({ isSignInRequired: userId !== initialUser.id }),
-        );
-        signal.addEventListener('abort', unsubscribe);
       },
 
       refresh: createRetryingTask(syncAccount, signal),

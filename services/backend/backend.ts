@@ -40,36 +40,35 @@ async function downloadWebp(url: string): Promise<Uint8Array> {
   return new Uint8Array(await response.arrayBuffer());
 }
 
-export function createBackend({
-  auth,
-  firestore,
-  functions,
-  functionsUrl,
-}: FirebaseClients): Backend {
+export function createBackend(getClients: () => FirebaseClients): Backend {
   async function listUserDocuments<Value>(
     userId: string,
     collectionName: string,
     schema: z.ZodType<Value>,
   ): Promise<Value[]> {
-    const reference = collection(firestore, COLLECTIONS.users, userId, collectionName);
+    const reference = collection(getClients().firestore, COLLECTIONS.users, userId, collectionName);
     const snapshot = await withTimeout(() => getDocs(reference), REQUEST_TIMEOUT_MS);
     return snapshot.docs.map((document) => schema.parse(document.data()));
   }
 
   return {
-    callFunction: createFunctionCaller(functions, functionsUrl),
+    callFunction: createFunctionCaller(getClients),
     async signIn(customToken) {
-      await withTimeout(() => signInWithCustomToken(auth, customToken), REQUEST_TIMEOUT_MS);
+      await withTimeout(
+        () => signInWithCustomToken(getClients().auth, customToken),
+        REQUEST_TIMEOUT_MS,
+      );
     },
-    signOut: () => signOut(auth),
-    onAuthChange: (listener) => onAuthStateChanged(auth, (user) => listener(user?.uid)),
+    signOut: () => signOut(getClients().auth),
+    onAuthChange: (listener) =>
+      onAuthStateChanged(getClients().auth, (user) => listener(user?.uid)),
     downloadImage: (imageUrl) =>
       withTimeout(
-        () => downloadWebp(`${functionsUrl}/getContentImage/${imageUrl}`),
+        () => downloadWebp(`${getClients().functionsUrl}/getContentImage/${imageUrl}`),
         REQUEST_TIMEOUT_MS,
       ),
     setEnhancedOptIn(userId, enhancedOptIn) {
-      const reference = doc(firestore, COLLECTIONS.users, userId);
+      const reference = doc(getClients().firestore, COLLECTIONS.users, userId);
       return withTimeout(() => updateDoc(reference, { enhancedOptIn }), REQUEST_TIMEOUT_MS);
     },
     listLicences: (userId) => listUserDocuments(userId, USER_COLLECTIONS.licences, licenceSchema),

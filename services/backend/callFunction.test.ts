@@ -4,7 +4,10 @@ import { getFunctions } from 'firebase/functions';
 import { createFunctionCaller } from './callFunction';
 
 const functions = getFunctions(initializeApp({ projectId: 'demo-test' }));
-const callFunction = createFunctionCaller(functions, 'https://functions.invalid');
+const callFunction = createFunctionCaller(() => ({
+  functions,
+  functionsUrl: 'https://functions.invalid',
+}));
 const fetchMock = jest.fn();
 globalThis.fetch = fetchMock;
 

@@ -6,10 +6,11 @@ import {
   type CallableResponse,
 } from '@saltchuck/domain';
 import { withTimeout } from 'es-toolkit/promise';
-import { httpsCallableFromURL, type Functions } from 'firebase/functions';
+import { httpsCallableFromURL } from 'firebase/functions';
 import { z } from 'zod';
 
 import { BackendError } from './backendError';
+import type { FirebaseClients } from './firebaseClients';
 import { REQUEST_TIMEOUT_MS } from './requestTimeout';
 
 /** Calls a Cloud Function and validates its response. Rejects only with `BackendError`. */
@@ -20,8 +21,11 @@ export type FunctionCaller = <Name extends CallableName>(
 
 const refusalErrorSchema = z.object({ details: refusalSchema });
 
-export function createFunctionCaller(functions: Functions, functionsUrl: string): FunctionCaller {
+export function createFunctionCaller(
+  getClients: () => Pick<FirebaseClients, 'functions' | 'functionsUrl'>,
+): FunctionCaller {
   return async <Name extends CallableName>(name: Name, request: CallableRequest<Name>) => {
+    const { functions, functionsUrl } = getClients();
     const callable = httpsCallableFromURL(functions, `${functionsUrl}/${name}`);
     // The SDK would encode an undefined property as null; JSON omits it.
     const payload: unknown = JSON.parse(JSON.stringify(request));

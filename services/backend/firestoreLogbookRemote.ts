@@ -108,10 +108,10 @@ async function executeTransaction(
   return { readVersions, writtenVersions };
 }
 
-export function createFirestoreLogbookRemote(firestore: Firestore): LogbookRemote {
+export function createFirestoreLogbookRemote(getFirestore: () => Firestore): LogbookRemote {
   const getCollections = (userId: string): LogbookCollections => ({
-    trips: collection(firestore, COLLECTIONS.users, userId, USER_COLLECTIONS.trips),
-    catches: collection(firestore, COLLECTIONS.users, userId, USER_COLLECTIONS.catches),
+    trips: collection(getFirestore(), COLLECTIONS.users, userId, USER_COLLECTIONS.trips),
+    catches: collection(getFirestore(), COLLECTIONS.users, userId, USER_COLLECTIONS.catches),
   });
 
   return {
@@ -122,7 +122,7 @@ export function createFirestoreLogbookRemote(firestore: Firestore): LogbookRemot
     async runTripTransaction(userId, tripTransaction) {
       try {
         return await runTransaction(
-          firestore,
+          getFirestore(),
           (transaction) => executeTransaction(transaction, getCollections(userId), tripTransaction),
           // The SDK's own retries would continue after a timeout or sign-out.
           { maxAttempts: 1 },

@@ -3,13 +3,13 @@ import { Bytes, deleteDoc, doc, getDoc, setDoc, type Firestore } from 'firebase/
 import type { MediaStore } from './mediaStore';
 
 /** Keeps each photo in one document, whose path is the key. */
-export function createFirestoreMediaStore(firestore: Firestore): MediaStore {
+export function createFirestoreMediaStore(getFirestore: () => Firestore): MediaStore {
   return {
-    put: (key, file) => setDoc(doc(firestore, key), { bytes: Bytes.fromUint8Array(file) }),
+    put: (key, file) => setDoc(doc(getFirestore(), key), { bytes: Bytes.fromUint8Array(file) }),
     async get(key) {
-      const bytes: Bytes | undefined = (await getDoc(doc(firestore, key))).get('bytes');
+      const bytes: Bytes | undefined = (await getDoc(doc(getFirestore(), key))).get('bytes');
       return bytes?.toUint8Array();
     },
-    delete: (key) => deleteDoc(doc(firestore, key)),
+    delete: (key) => deleteDoc(doc(getFirestore(), key)),
   };
 }

@@ -22,8 +22,8 @@ async function createPhone() {
   const phone = await createSimulatedPhone({
     userId: 'user-1',
     createId: randomUUID,
-    logbookRemote: createFirestoreLogbookRemote(owner),
-    mediaStore: createFirestoreMediaStore(owner),
+    logbookRemote: createFirestoreLogbookRemote(() => owner),
+    mediaStore: createFirestoreMediaStore(() => owner),
   });
   openPhones.push(phone);
   await phone.syncLogbook();
