@@ -4,13 +4,21 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { RootStack } from '@/components/shell/RootStack';
 import { ToastHost } from '@/components/shell/ToastHost';
+import { Deferred } from '@/components/ui/Deferred';
 import { useLaunch } from '@/hooks/useLaunch';
+import { useRefreshTriggers } from '@/hooks/useRefreshTriggers';
 import { AppStoreContext } from '@/hooks/useStores';
 
 export { ErrorScreen as ErrorBoundary } from '@/components/shell/ErrorScreen';
 
 /** Puts the tabs under a screen that a link or a reminder opens. */
 export const unstable_settings = { anchor: '(tabs)' };
+
+/** Starts Firebase and Reanimated, neither of which the first screen needs. */
+function RefreshAndToasts(): ReactNode {
+  useRefreshTriggers();
+  return <ToastHost />;
+}
 
 export default function RootLayout(): ReactNode {
   const appStore = useLaunch();
@@ -21,7 +29,9 @@ export default function RootLayout(): ReactNode {
       <GestureHandlerRootView>
         <StatusBar style="light" />
         <RootStack />
-        <ToastHost />
+        <Deferred>
+          <RefreshAndToasts />
+        </Deferred>
       </GestureHandlerRootView>
     </AppStoreContext>
   );

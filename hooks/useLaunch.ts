@@ -6,7 +6,7 @@ import MaterialDesignIcons from '@react-native-vector-icons/material-design-icon
 import { noop } from 'es-toolkit/function';
 import { loadAsync as loadFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import type { StoreApi } from 'zustand';
 
 import type { Services } from '@/services/services';
@@ -41,7 +41,8 @@ async function replaceAppStore(services: Services): Promise<StoreApi<AppState>> 
 
 /**
  * Loads the fonts and the stored data behind the splash screen, without any network request.
- * Returns `undefined` until then, and throws a failure to the error boundary.
+ * Returns `undefined` until then, and throws a failure to the error boundary. The catch log, which
+ * grows without limit, is read after the first screen shows.
  */
 export function useLaunch(): StoreApi<AppState> | undefined {
   const services = useServices();
@@ -54,6 +55,14 @@ export function useLaunch(): StoreApi<AppState> | undefined {
       .catch((error: unknown) => setLaunch({ error }))
       .finally(() => SplashScreen.hide());
   }, [services]);
+
+  const renderedAppStore = useDeferredValue(launch.appStore);
+  useEffect(() => {
+    renderedAppStore
+      ?.getState()
+      .loadLogbook()
+      .catch((error: unknown) => setLaunch({ error }));
+  }, [renderedAppStore]);
 
   if (launch.error) throw launch.error;
   return launch.appStore;

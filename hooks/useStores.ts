@@ -34,7 +34,10 @@ export function useDeviceStore<Name extends keyof DeviceStates, Selection>(
 
 function useUserStoreApi<Name extends keyof UserStates>(name: Name): StoreApi<UserStates[Name]> {
   const stores = useAppStore((state) => state.userGroup?.stores);
+  const isLoading = useAppStore((state) => name === 'logbook' && state.isLogbookLoading);
   if (!stores) throw new Error(`The user store "${name}" was read while signed out`);
+  // An empty log would hide limit warnings.
+  if (isLoading) throw new Error('The user store "logbook" was read outside AfterLogbookLoad');
   return stores[name];
 }
 

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { buildUser } from '@saltchuck/domain/testing';
+import { noop } from 'es-toolkit/function';
 import { Directory, Paths } from 'expo-file-system';
 
 import { BackendError } from '@/services/backend/backendError';
@@ -107,6 +108,41 @@ describe('signOut', () => {
     await appStore.getState().signOut();
 
     expect(await listUserKeys()).toContain('users/user-1/account');
+  });
+
+  it('removes the data while Firebase Auth is stalled', async () => {
+    const { appStore, services } = await launchStores({ user });
+    await getAccount(appStore).setEnhancedOptIn(true);
+    await jest.advanceTimersByTimeAsync(0);
+    jest.spyOn(services.backend, 'signOut').mockReturnValue(new Promise(noop));
+
+    void appStore.getState().signOut();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(await listUserKeys()).toEqual([]);
+  });
+
+  it('removes the data at the next launch when the process ends during the removal', async () => {
+    const { appStore } = await launchStores({ user });
+    await getAccount(appStore).setEnhancedOptIn(true);
+    await jest.advanceTimersByTimeAsync(0);
+    jest.spyOn(documentFileStore, 'deleteDirectory').mockReturnValueOnce(new Promise(noop));
+    void appStore.getState().signOut();
+    await jest.advanceTimersByTimeAsync(0);
+
+    await launchStores();
+
+    expect(await listUserKeys()).toEqual([]);
+  });
+
+  it('leaves no value that holds the e-mail address', async () => {
+    const { appStore } = await launchStores({ user });
+
+    await appStore.getState().signOut();
+    await jest.advanceTimersByTimeAsync(0);
+
+    const items = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    expect(JSON.stringify(items)).not.toContain(user.email);
   });
 
   it('signs out of Firebase when the data cannot be removed', async () => {

@@ -12,6 +12,8 @@ import { createDeviceStores, createUserStores, type DeviceStates, type UserState
 
 /** The signed-in user. Launch reads this and never waits for Firebase Auth. */
 const SESSION_KEY = 'session';
+/** The user whose sign-out is incomplete. After a failure or a kill, the next launch completes it. */
+const SIGN_OUT_KEY = 'signOut';
 
 export interface AppState {
   deviceGroup: StoreGroup<DeviceStates>;
@@ -19,6 +21,9 @@ export interface AppState {
   userGroup?: StoreGroup<UserStates>;
   /** True from an account's erasure until the user continues; nothing is stored meanwhile. */
   isErased: boolean;
+  /** True from a signed-in launch until `loadLogbook` resolves. */
+  isLogbookLoading: boolean;
+  loadLogbook: () => Promise<void>;
   refreshStores: () => Promise<void>;
   dismissWelcome: () => Promise<void>;
   requestSignInCode: (email: string) => Promise<void>;
@@ -49,14 +54,26 @@ export async function loadAppStore(services: Services): Promise<StoreApi<AppStat
     });
   }
 
+  /** Resolves once the data is erased: Firebase Auth can wait for the network to sign out. */
+  async function completeSignOut(userGroup: StoreGroup<UserStates>): Promise<void> {
+    const { storage } = store.getState().deviceGroup.scope;
+    await userGroup.close();
+    const erasure = userGroup.eraseUnlessLocalOnly();
+    Promise.all([erasure, backend.signOut()])
+      .then(() => storage.removeValues([SIGN_OUT_KEY]))
+      .catch(noop);
+    await erasure;
+  }
+
   async function closeUserGroup(): Promise<void> {
     const { deviceGroup, userGroup } = store.getState();
     if (!userGroup) return;
-    await deviceGroup.scope.storage.removeValues([SESSION_KEY]);
+    const { storage } = deviceGroup.scope;
+    // A full disk must not prevent a sign-out.
+    await storage.writeValue(SIGN_OUT_KEY, userGroup.stores.account.getState().user).catch(noop);
+    await storage.removeValues([SESSION_KEY]);
     store.setState({ userGroup: undefined });
-    await userGroup.close();
-    await backend.signOut();
-    if (!(await userGroup.hasLocalOnlyData())) await userGroup.scope.erase();
+    await completeSignOut(userGroup);
   }
 
   /** Stays true after a failed erasure, which the next refresh then repeats. */
@@ -92,8 +109,14 @@ export async function loadAppStore(services: Services): Promise<StoreApi<AppStat
   const store: StoreApi<AppState> = createStore<AppState>((set, get) => ({
     deviceGroup,
     isErased: false,
+    isLogbookLoading: false,
     refreshStores,
     dismissWelcome,
+
+    async loadLogbook() {
+      await get().userGroup?.stores.logbook.getState().loadRecords();
+      set({ isLogbookLoading: false });
+    },
 
     async requestSignInCode(email) {
       await backend.callFunction('requestSignInCode', { email });
@@ -104,7 +127,9 @@ export async function loadAppStore(services: Services): Promise<StoreApi<AppStat
       if (get().userGroup?.stores.account.getState().user.id !== user.id) await closeUserGroup();
       await backend.signIn(customToken);
       await get().deviceGroup.scope.storage.writeValue(SESSION_KEY, user);
-      set({ userGroup: get().userGroup ?? (await openUserGroup(user)) });
+      const userGroup = get().userGroup ?? (await openUserGroup(user));
+      await userGroup.stores.logbook.getState().loadRecords();
+      set({ userGroup });
       await dismissWelcome();
     },
 
@@ -124,6 +149,11 @@ export async function loadAppStore(services: Services): Promise<StoreApi<AppStat
   }));
 
   const user = await deviceGroup.scope.storage.readValue(SESSION_KEY, userSchema);
-  if (user) store.setState({ userGroup: await openUserGroup(user) });
+  const signedOutUser = await deviceGroup.scope.storage.readValue(SIGN_OUT_KEY, userSchema);
+  if (user) {
+    store.setState({ userGroup: await openUserGroup(user), isLogbookLoading: true });
+  } else if (signedOutUser) {
+    await completeSignOut(await openUserGroup(signedOutUser)).catch(noop);
+  }
   return store;
 }

@@ -48,7 +48,7 @@ describe.each([
         orphanedCatches: [{ speciesId: 'coho' }],
       });
       expect(listSpeciesIds(catches)).toEqual(remainingSpeciesIds);
-      expect(hasUnsyncedChanges()).toBe(true);
+      expect(await hasUnsyncedChanges()).toBe(true);
     });
 
     it('moves to one new trip, also when the move is interrupted and repeated', async () => {
@@ -67,7 +67,7 @@ describe.each([
         { date: '2026-08-15', areaId: '17', guideStatus: 'draft' },
       ]);
       expect(listSpeciesIds(getLogbook().catches)).toEqual([...remainingSpeciesIds, 'coho']);
-      expect(getLogbook().hasUnsyncedChanges()).toBe(false);
+      expect(await getLogbook().hasUnsyncedChanges()).toBe(false);
     });
 
     it('can be discarded', async () => {

@@ -8,6 +8,8 @@ import { launchLogbook } from '@/tests/support/launchLogbook';
 import { logbookServer } from '@/tests/support/logbookServer';
 import { seedLogbook } from '@/tests/support/seedLogbook';
 
+import { SYNC_DELAY_MS } from './logbookStore';
+
 const TRIP_ID = buildTrip().id;
 
 const listServerPhotoKeys = () =>
@@ -30,7 +32,7 @@ async function importPickedPhoto(logbook) {
 async function saveCatchWithPhoto(logbook, fields = {}) {
   const photoKey = await importPickedPhoto(logbook);
   await logbook.saveCatch(buildCatch({ ...fields, photoKey }), buildTrip());
-  await jest.advanceTimersByTimeAsync(0);
+  await jest.advanceTimersByTimeAsync(SYNC_DELAY_MS);
   return photoKey;
 }
 
@@ -90,7 +92,7 @@ it('syncs everything else when one photo is refused', async () => {
 
   expect(listServerPhotoKeys()).toEqual([secondPhotoKey]);
   expect(getLogbook().trips).toMatchObject([{ syncState: 'synced' }]);
-  expect(getLogbook().hasUnsyncedChanges()).toBe(true);
+  expect(await getLogbook().hasUnsyncedChanges()).toBe(true);
 });
 
 it('deletes a replaced photo on the phone and the server', async () => {

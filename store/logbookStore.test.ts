@@ -6,6 +6,8 @@ import { launchLogbook } from '@/tests/support/launchLogbook';
 import { logbookServer } from '@/tests/support/logbookServer';
 import { seedLogbook } from '@/tests/support/seedLogbook';
 
+import { loadAppStore } from './appStore';
+
 const { id: CATCH_ID, tripId: TRIP_ID } = buildCatch();
 const TRIP_KEY = `users/user-1/trips/${TRIP_ID}`;
 const olderTrip = buildTrip({ id: buildUuid(2), date: '2026-08-01' });
@@ -16,6 +18,18 @@ const listWrittenLogbookKeys = () =>
     .mocked(AsyncStorage.setItem)
     .mock.calls.map(([key]) => key)
     .filter((key) => /\/(trips|pullCheckpoints)\//.test(key));
+
+describe('before the records are loaded', () => {
+  it('keeps an unsynced trip at sign-out', async () => {
+    const { getLogbook, services } = await launchLogbook({ network: 'stalled' });
+    await getLogbook().saveTrip(buildTrip());
+    const restartedAppStore = await loadAppStore(services);
+
+    await restartedAppStore.getState().signOut();
+
+    expect(await AsyncStorage.getAllKeys()).toContain(TRIP_KEY);
+  });
+});
 
 describe('saving', () => {
   it('stores a catch and its new trip in one write while every request hangs', async () => {

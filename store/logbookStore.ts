@@ -1,4 +1,5 @@
 import { hasLocalChanges } from '@saltchuck/domain';
+import { debounce, noop, once } from 'es-toolkit/function';
 import { limitAsync } from 'es-toolkit/promise';
 import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand';
@@ -20,12 +21,15 @@ import { EMPTY_LOGBOOK_VIEW, updateLogbookView, type LogbookView } from './logbo
 import type { StoreContext } from './storeContext';
 
 const MAX_CONCURRENT_PHOTO_DOWNLOADS = 2;
+/** Lets the editor close before the sync of its change takes the JavaScript thread. */
+export const SYNC_DELAY_MS = 300;
 
 export interface LogbookState extends LogbookView, LogbookEditor {
   syncStatus: SyncStatus;
-  load: () => Promise<void>;
+  /** Reads the stored trips once. It is not named `load`, because launch does not wait for it. */
+  loadRecords: () => Promise<void>;
   refresh: () => Promise<void>;
-  hasUnsyncedChanges: () => boolean;
+  hasUnsyncedChanges: () => Promise<boolean>;
   /** Copies a downsized JPEG and returns its `photoKey`. It uploads once a saved catch has it. */
   importPhoto: (sourceUri: string) => Promise<string>;
   /** Deletes an imported photo, unless a saved catch refers to it. */
@@ -70,21 +74,28 @@ export function createLogbookStore(
     });
     const queuePhotoDownload = limitAsync(downloadPhoto, MAX_CONCURRENT_PHOTO_DOWNLOADS);
 
+    const loadRecords = once(async () => {
+      await repository.loadEntries();
+      accountStore.subscribe((account, previousAccount) => {
+        if (isSharingAllowed(account) && !isSharingAllowed(previousAccount))
+          void engine.syncLogbook();
+      });
+    });
+
     return {
       ...EMPTY_LOGBOOK_VIEW,
-      ...createLogbookEditor(context, () => void engine.syncLogbook()),
+      ...createLogbookEditor(context, debounce(engine.syncLogbook, SYNC_DELAY_MS, { signal })),
       syncStatus: 'idle',
 
-      async load() {
-        await repository.loadEntries();
-        accountStore.subscribe((account, previousAccount) => {
-          if (isSharingAllowed(account) && !isSharingAllowed(previousAccount))
-            void engine.syncLogbook();
-        });
+      loadRecords,
+      async refresh() {
+        // The other caller of `loadRecords`, launch or sign-in, reports its failure.
+        await loadRecords().then(engine.syncLogbook, noop);
       },
-
-      refresh: engine.syncLogbook,
-      hasUnsyncedChanges: () => repository.listEntries().some(hasLocalChanges),
+      async hasUnsyncedChanges() {
+        await loadRecords();
+        return repository.listEntries().some(hasLocalChanges);
+      },
       importPhoto: (sourceUri) => importPhoto(context, sourceUri),
       discardPhoto: (photoKey) => discardPhoto(context, photoKey),
       getPhotoUri: deduplicateCalls(

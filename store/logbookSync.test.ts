@@ -59,7 +59,7 @@ describe('sync', () => {
     await reconnectNetwork();
 
     expect(readServerCatches()).toMatchObject([{ count: 3 }]);
-    expect(getLogbook().hasUnsyncedChanges()).toBe(false);
+    expect(await getLogbook().hasUnsyncedChanges()).toBe(false);
   });
 
   it('keeps the catches that two phones added to one trip', async () => {
@@ -78,7 +78,7 @@ describe('sync', () => {
     await reconnectNetwork();
 
     expect(getLogbook()).toMatchObject({ trips: [], catches: [] });
-    expect(getLogbook().hasUnsyncedChanges()).toBe(false);
+    expect(await getLogbook().hasUnsyncedChanges()).toBe(false);
   });
 
   it('pulls a catch that commits after one with a later syncedAt', async () => {

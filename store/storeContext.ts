@@ -18,7 +18,7 @@ export interface StoreLifecycle {
   /** Runs on launch, sign-in, foreground and reconnect. A failure goes into the state. */
   refresh?: () => Promise<void>;
   /** Returns true when sign-out must keep the account's data on the phone. */
-  hasUnsyncedChanges?: () => boolean;
+  hasUnsyncedChanges?: () => boolean | Promise<boolean>;
   /** Releases what the store holds outside its storage, after `signal` is aborted. */
   dispose?: () => Promise<void>;
 }

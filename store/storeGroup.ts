@@ -13,6 +13,7 @@ export interface StoreGroup<States> {
   refresh(): Promise<void>;
   /** Returns true when the scope holds something that the server does not. */
   hasLocalOnlyData(): Promise<boolean>;
+  eraseUnlessLocalOnly(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -27,6 +28,13 @@ export async function openStoreGroup<States>(
   const getStates = (): StoreLifecycle[] =>
     Object.values(stores).map((store) => (store as StoreApi<StoreLifecycle>).getState());
 
+  async function hasLocalOnlyData(): Promise<boolean> {
+    const results = await Promise.all(
+      getStates().map(async (state) => state.hasUnsyncedChanges?.()),
+    );
+    return results.includes(true) || (await storage.listUnreadableKeys()).length > 0;
+  }
+
   await Promise.all(getStates().map((state) => state.load?.()));
 
   return {
@@ -35,9 +43,9 @@ export async function openStoreGroup<States>(
     async refresh() {
       await Promise.all(getStates().map((state) => state.refresh?.()));
     },
-    async hasLocalOnlyData() {
-      const unreadableKeys = await storage.listUnreadableKeys();
-      return unreadableKeys.length > 0 || getStates().some((state) => state.hasUnsyncedChanges?.());
+    hasLocalOnlyData,
+    async eraseUnlessLocalOnly() {
+      if (!(await hasLocalOnlyData())) await scope.erase();
     },
     async close() {
       await scope.close();

@@ -8,6 +8,7 @@ import { HomeHeader } from '@/components/home/HomeHeader';
 import { QuickActions } from '@/components/home/QuickActions';
 import { HomeLicenceCard } from '@/components/licence/HomeLicenceCard';
 import { NearbyClosures } from '@/components/regulations/NearbyClosures';
+import { AfterLogbookLoad } from '@/components/shell/AfterLogbookLoad';
 import { SurveyBanner } from '@/components/surveys/SurveyBanner';
 import { Deferred } from '@/components/ui/Deferred';
 import { Screen } from '@/components/ui/Screen';
@@ -26,10 +27,10 @@ export default function HomeRoute(): ReactElement {
       <QuickActions />
       {isSignedIn && <SignInRequiredNotice />}
       <StaleContentNotice />
-      {isSignedIn && <OverdueGuideLogNotice />}
+      <AfterLogbookLoad>{isSignedIn && <OverdueGuideLogNotice />}</AfterLogbookLoad>
       <Deferred>
         <NearbyClosures />
-        {isSignedIn && <SurveyBanner />}
+        <AfterLogbookLoad>{isSignedIn && <SurveyBanner />}</AfterLogbookLoad>
         <WeatherStrip />
       </Deferred>
     </Screen>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
 import { SignInRequiredNotice } from '@/components/account/SignInRequiredNotice';
+import { AfterLogbookLoad } from '@/components/shell/AfterLogbookLoad';
 import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/Chip';
 import { Deferred } from '@/components/ui/Deferred';
@@ -80,7 +81,9 @@ function SelectedLicenceScreen({ licence, licences }: SelectedLicenceScreenProps
       <ValidityNotice licence={licence} hasValidLicence={hasValidLicence} />
       <SignInRequiredNotice />
       <Deferred>
-        <CatchRecord licence={licence} />
+        <AfterLogbookLoad>
+          <CatchRecord licence={licence} />
+        </AfterLogbookLoad>
         <LicenceActions licence={licence} />
       </Deferred>
     </Screen>

@@ -2,9 +2,10 @@ import { DarkTheme, router, Stack, ThemeProvider, type Theme } from 'expo-router
 import { useEffect, type ReactElement } from 'react';
 
 import { colors } from '@/constants/theme';
-import { useRefreshTriggers } from '@/hooks/useRefreshTriggers';
 import { useReminderTaps } from '@/hooks/useReminderTaps';
 import { useAppStore } from '@/hooks/useStores';
+
+import { renderAfterLogbookLoad } from './AfterLogbookLoad';
 
 const navigationTheme: Theme = {
   ...DarkTheme,
@@ -33,7 +34,6 @@ const MODAL_OPTIONS = {
 
 export function RootStack(): ReactElement {
   const isErased = useAppStore((state) => state.isErased);
-  useRefreshTriggers();
   useReminderTaps();
 
   useEffect(() => {
@@ -45,6 +45,7 @@ export function RootStack(): ReactElement {
   return (
     <ThemeProvider value={navigationTheme}>
       <Stack
+        screenLayout={renderAfterLogbookLoad}
         screenOptions={({ route }) => ({
           headerShown: false,
           ...(MODAL_ROUTE_NAMES.includes(route.name) && MODAL_OPTIONS),

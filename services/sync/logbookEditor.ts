@@ -40,7 +40,7 @@ export interface LogbookEditor {
 }
 
 export function createLogbookEditor(
-  { userId, repository }: Pick<SyncContext, 'userId' | 'repository' | 'createId'>,
+  { userId, repository }: Pick<SyncContext, 'userId' | 'repository'>,
   onEdit: () => void,
 ): LogbookEditor {
   async function editEntry(

@@ -1,7 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import { buildLicence, buildUser } from '@saltchuck/domain/testing';
+import {
+  buildLicence,
+  buildSurveyAssignment,
+  buildTrip,
+  buildUser,
+} from '@saltchuck/domain/testing';
 import { act, screen } from '@testing-library/react-native';
+import { delay } from 'es-toolkit/promise';
 import { loadAsync as loadFonts } from 'expo-font';
 import { router } from 'expo-router';
 
@@ -14,6 +20,7 @@ import {
   pressControl,
   renderApp,
 } from '@/tests/support/renderApp';
+import { seedLogbook } from '@/tests/support/seedLogbook';
 
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
@@ -98,6 +105,50 @@ describe('launch', () => {
 
     const storedItems = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
     expect(storedItems.join()).not.toContain('Late Response');
+  });
+});
+
+describe('launch with a slow read of the catch log', () => {
+  const READ_DURATION_MS = 1000;
+  const multiGet = AsyncStorage.multiGet.getMockImplementation();
+  afterEach(() => AsyncStorage.multiGet.mockImplementation(multiGet));
+
+  async function restartApp(url) {
+    const options = {
+      user: buildUser({ role: 'guide' }),
+      licences: [buildLicence()],
+      surveyAssignments: [buildSurveyAssignment()],
+    };
+    await seedLogbook([buildTrip({ date: '2026-07-04', guided: true })]);
+    await renderApp('/', options);
+    AsyncStorage.multiGet.mockImplementation(async (keys) => {
+      if (keys[0].includes('/trips/')) await delay(READ_DURATION_MS);
+      return multiGet(keys);
+    });
+    await renderApp(url, options);
+  }
+
+  it('opens the licence from Home before the read ends', async () => {
+    await restartApp('/');
+
+    await pressControl(/^Show licence/);
+
+    expect(screen.getByText('Licence period')).toBeOnTheScreen();
+  });
+
+  it('shows a skeleton instead of an empty log', async () => {
+    await restartApp('/catch-log');
+
+    expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+    expect(screen.queryByText('No trips yet')).toBeNull();
+  });
+
+  it('shows the overdue guide log on Home after the read', async () => {
+    await restartApp('/');
+
+    await advanceTime(READ_DURATION_MS);
+
+    expect(screen.getByText(/overdue/)).toBeOnTheScreen();
   });
 });
 

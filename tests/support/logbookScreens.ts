@@ -9,6 +9,7 @@ import {
 } from '@saltchuck/domain/testing';
 
 import type { PositionResult } from '@/services/device/position';
+import { SYNC_DELAY_MS } from '@/store/logbookStore';
 
 import type { PhoneOptions } from './launchStores';
 import { logbookServer } from './logbookServer';
@@ -48,7 +49,7 @@ export async function openCatchEditor(
 
 /** Advances the fake clock past the delay between a save and its sync. */
 export function waitForSync() {
-  return advanceTime(1000);
+  return advanceTime(SYNC_DELAY_MS);
 }
 
 export async function readServerLogbook() {
