@@ -29,6 +29,7 @@ export const colors = {
 
   mapWater: '#081525',
   mapAreaWater: '#0A3A44',
+  mapThumbnailWater: '#088A7C',
   mapSubareaLine: '#3AA89C',
   conservation: '#C9A7FF',
 
