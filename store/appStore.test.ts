@@ -156,6 +156,39 @@ describe('signOut', () => {
   });
 });
 
+describe('after a sign-out that failed to remove the data', () => {
+  async function failSignOut() {
+    const phone = await launchStores({ user });
+    await getAccount(phone.appStore).setEnhancedOptIn(true);
+    await jest.advanceTimersByTimeAsync(0);
+    jest.spyOn(documentFileStore, 'deleteDirectory').mockRejectedValueOnce(new Error('EIO'));
+    await expect(phone.appStore.getState().signOut()).rejects.toThrow('EIO');
+    return phone;
+  }
+
+  it('removes the data when another user signs in', async () => {
+    const { appStore, server } = await failSignOut();
+    server.user = buildUser({ id: 'user-2', email: 'sam@example.com' });
+
+    await appStore.getState().signIn({ email: 'sam@example.com', code: '123456' });
+
+    expect(await listUserKeys()).not.toContain('users/user-1/account');
+  });
+
+  it('launches signed out when the data cannot be read', async () => {
+    await failSignOut();
+    const getAllKeys = jest.mocked(AsyncStorage.getAllKeys);
+    // The first call lists the device's content.
+    getAllKeys
+      .mockImplementationOnce(getAllKeys.getMockImplementation())
+      .mockRejectedValueOnce(new Error('SQLITE_IOERR'));
+
+    const { appStore } = await launchStores();
+
+    expect(appStore.getState().userGroup).toBeUndefined();
+  });
+});
+
 describe('deleteAccount', () => {
   it('leaves no key and no file', async () => {
     const { appStore } = await launchStores({ user });

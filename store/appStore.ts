@@ -12,7 +12,7 @@ import { createDeviceStores, createUserStores, type DeviceStates, type UserState
 
 /** The signed-in user. Launch reads this and never waits for Firebase Auth. */
 const SESSION_KEY = 'session';
-/** The user whose sign-out is incomplete. After a failure or a kill, the next launch completes it. */
+/** The user whose sign-out is incomplete. The next launch or sign-in resumes it. */
 const SIGN_OUT_KEY = 'signOut';
 
 export interface AppState {
@@ -65,9 +65,16 @@ export async function loadAppStore(services: Services): Promise<StoreApi<AppStat
     await erasure;
   }
 
-  async function closeUserGroup(): Promise<void> {
+  /** Never rejects, because a failure must not prevent a launch or a sign-in. */
+  async function resumeSignOut(): Promise<void> {
+    const { storage } = store.getState().deviceGroup.scope;
+    const user = await storage.readValue(SIGN_OUT_KEY, userSchema);
+    if (user) await openUserGroup(user).then(completeSignOut).catch(noop);
+  }
+
+  async function signOut(): Promise<void> {
     const { deviceGroup, userGroup } = store.getState();
-    if (!userGroup) return;
+    if (!userGroup) return resumeSignOut();
     const { storage } = deviceGroup.scope;
     // A full disk must not prevent a sign-out.
     await storage.writeValue(SIGN_OUT_KEY, userGroup.stores.account.getState().user).catch(noop);
@@ -112,6 +119,7 @@ export async function loadAppStore(services: Services): Promise<StoreApi<AppStat
     isLogbookLoading: false,
     refreshStores,
     dismissWelcome,
+    signOut,
 
     async loadLogbook() {
       await get().userGroup?.stores.logbook.getState().loadRecords();
@@ -124,18 +132,13 @@ export async function loadAppStore(services: Services): Promise<StoreApi<AppStat
 
     async signIn(request) {
       const { customToken, user } = await backend.callFunction('verifySignInCode', request);
-      if (get().userGroup?.stores.account.getState().user.id !== user.id) await closeUserGroup();
+      if (get().userGroup?.stores.account.getState().user.id !== user.id) await signOut();
       await backend.signIn(customToken);
       await get().deviceGroup.scope.storage.writeValue(SESSION_KEY, user);
       const userGroup = get().userGroup ?? (await openUserGroup(user));
       await userGroup.stores.logbook.getState().loadRecords();
       set({ userGroup });
       await dismissWelcome();
-    },
-
-    async signOut() {
-      await closeUserGroup();
-      await backend.signOut();
     },
 
     async deleteAccount() {
@@ -149,11 +152,7 @@ export async function loadAppStore(services: Services): Promise<StoreApi<AppStat
   }));
 
   const user = await deviceGroup.scope.storage.readValue(SESSION_KEY, userSchema);
-  const signedOutUser = await deviceGroup.scope.storage.readValue(SIGN_OUT_KEY, userSchema);
-  if (user) {
-    store.setState({ userGroup: await openUserGroup(user), isLogbookLoading: true });
-  } else if (signedOutUser) {
-    await completeSignOut(await openUserGroup(signedOutUser)).catch(noop);
-  }
+  if (user) store.setState({ userGroup: await openUserGroup(user), isLogbookLoading: true });
+  else await resumeSignOut();
   return store;
 }
