@@ -43,6 +43,18 @@ describe('findEffectiveLimits', () => {
 
     expect(limits.map(({ maxCount }) => maxCount)).toEqual(expectedMaxCounts);
   });
+
+  it('keeps a higher season limit, which catches in other areas count toward', () => {
+    const aggregateLimits = [
+      buildAggregateLimit({ period: 'season', maxCount: 30, areaIds: ['17', '18'] }),
+      buildAggregateLimit({ period: 'season', maxCount: 15, areaIds: ['17'] }),
+    ];
+    const query = { speciesId: 'chinook', areaId: '17' };
+
+    const limits = findEffectiveLimits(buildContent({ aggregateLimits }), query);
+
+    expect(limits.map(({ maxCount }) => maxCount)).toEqual([30, 15]);
+  });
 });
 
 describe('countKeptTowardLimit', () => {

@@ -26,18 +26,22 @@ export function findAggregateLimits(content: Content, query: SpeciesLocation): A
   );
 }
 
-/** Like `findAggregateLimits`, without each limit that a lower one makes unreachable. */
+/**
+ * Like `findAggregateLimits`, without each daily limit that a lower one overrides at the location.
+ * Every season limit stays, because earlier catches in other areas can make it the stricter one.
+ */
 export function findEffectiveLimits(content: Content, query: SpeciesLocation): AggregateLimit[] {
   const limits = findAggregateLimits(content, query);
-  const isUnreachable = (limit: AggregateLimit): boolean =>
+  const isOverridden = (limit: AggregateLimit): boolean =>
+    limit.period === 'day' &&
     limits.some(
       (other) =>
-        other.period === limit.period &&
+        other.period === 'day' &&
         other.maxCount < limit.maxCount &&
         isSubset(other.speciesIds, limit.speciesIds) &&
         listPossibleLocations(content, query).every((location) => spansLocation(other, location)),
     );
-  return limits.filter((limit) => !isUnreachable(limit));
+  return limits.filter((limit) => !isOverridden(limit));
 }
 
 /** Returns the inclusive range of the day or season that contains `date`. */
