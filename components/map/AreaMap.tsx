@@ -23,6 +23,7 @@ import { useMapImage } from '@/hooks/useMapImage';
 import { usePositionFix } from '@/hooks/usePosition';
 import { formatLocationNumber } from '@/locales/formatNames';
 
+import { ClosureLabels } from './ClosureLabels';
 import { MapControls } from './MapControls';
 import { MapMarker } from './MapMarker';
 import { MapOverlay } from './MapOverlay';
@@ -113,6 +114,7 @@ export function AreaMap({
               style={styles.image}
             />
             <MapOverlay area={area} subareaId={subareaId} closures={closures} mapSize={size} />
+            <ClosureLabels bounds={bounds} closures={closures} mapSize={size} scale={scale} />
             <MapMarker
               bounds={bounds}
               position={fix}

@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     paddingTop: spacing.xs,
     borderRadius: radii.sm,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.surface,
     pointerEvents: 'none',
   },
   bar: { height: 5, borderWidth: 1, borderTopWidth: 0, borderColor: colors.textPrimary },

@@ -134,14 +134,26 @@ describe('stale content', () => {
 });
 
 describe('map', () => {
-  it('opens offline after one online visit, with the position drawn', async () => {
-    await renderRoute('/area/17/map');
-
-    await renderRoute('/area/17/map', { network: 'offline', position: buildPosition() });
+  async function fireMapLayout() {
     fireEvent(screen.getByTestId('zoom-view'), 'layout', {
       nativeEvent: { layout: { width: 390, height: 600 } },
     });
     await advanceTime();
+  }
+
+  it('labels a polygon closure with its name', async () => {
+    await renderRoute('/area/17/map');
+
+    await fireMapLayout();
+
+    expect(screen.getByTestId('zoom-view')).toHaveTextContent(/Five Finger Reef/);
+  });
+
+  it('opens offline after one online visit, with the position drawn', async () => {
+    await renderRoute('/area/17/map');
+
+    await renderRoute('/area/17/map', { network: 'offline', position: buildPosition() });
+    await fireMapLayout();
 
     expect(screen.getByLabelText('Boundary map of Area 17')).toBeOnTheScreen();
     expect(screen.getByLabelText('Your position')).toBeOnTheScreen();
