@@ -6,7 +6,7 @@ import {
   type Position,
 } from '@saltchuck/domain';
 import { clamp } from 'es-toolkit/math';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,6 +22,7 @@ import { MapOverlay } from './MapOverlay';
 import { PositionDot } from './PositionDot';
 
 const MAP_CENTER = { x: 0.5, y: 0.5 };
+const MIN_WIDTH_FOR_HALO = 80;
 
 interface MapPreviewProps {
   area: Area;
@@ -32,6 +33,8 @@ interface MapPreviewProps {
   size: Size;
   /** The layout width of the whole map, which sets the zoom. */
   mapWidth: number;
+  /** Drawn below the position, in a view that covers the whole map. */
+  children?: ReactNode;
 }
 
 /** A static crop of an area's map. It shows the thumbnail until the map is on the phone. */
@@ -42,6 +45,7 @@ export function MapPreview({
   focus,
   size,
   mapWidth,
+  children,
 }: MapPreviewProps): ReactElement {
   const { t } = useTranslation();
   const fix = usePositionFix();
@@ -89,8 +93,9 @@ export function MapPreview({
         crop={crop}
       />
       <View style={mapStyle}>
+        {children}
         <MapMarker bounds={area.mapBounds} position={fix} label={t('map.legend.position')}>
-          <PositionDot hasHalo />
+          <PositionDot hasHalo={size.width >= MIN_WIDTH_FOR_HALO} />
         </MapMarker>
       </View>
     </View>

@@ -1,9 +1,8 @@
-import type { FishingLocation } from '@saltchuck/domain';
+import { findArea, type FishingLocation } from '@saltchuck/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AreaThumbnail } from '@/components/content/AreaThumbnail';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconLabel } from '@/components/ui/IconLabel';
@@ -20,6 +19,7 @@ import { preventHyphenBreaks } from '@/locales/formatRules';
 
 import { openArea } from './areaNavigation';
 import { ClosureCounts } from './ClosureCounts';
+import { PositionThumbnail } from './PositionThumbnail';
 
 const THUMBNAIL_SIZE = 88;
 const NARROW_THUMBNAIL_SIZE = 48;
@@ -29,6 +29,7 @@ export function DetectedLocationCard({ location }: { location: FishingLocation }
   const content = useContent();
   const thumbnailSize = useIsNarrowWindow() ? NARROW_THUMBNAIL_SIZE : THUMBNAIL_SIZE;
   const { areaId, subareaId } = location;
+  const area = findArea(content, areaId);
   const { current: closures } = useClosures({ ...location, date: useToday() });
   const label = subareaId
     ? t('regulations.nearMe.titleWithSubarea', { subareaId })
@@ -37,7 +38,7 @@ export function DetectedLocationCard({ location }: { location: FishingLocation }
   return (
     <Card hero="teal">
       <Touchable onPress={() => openArea(location)} style={styles.row}>
-        <AreaThumbnail areaId={areaId} size={thumbnailSize} />
+        {area && <PositionThumbnail area={area} size={thumbnailSize} />}
         <Column fill gap="xxs" style={styles.texts}>
           <IconLabel
             icon="crosshairs-gps"

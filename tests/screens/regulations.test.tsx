@@ -68,6 +68,12 @@ describe('area list', () => {
 });
 
 describe('area detection', () => {
+  it('draws the position on the thumbnail of the detected area', async () => {
+    await renderRoute('/regulations', { position: buildPosition() });
+
+    expect(screen.getByLabelText('Your position', { hidden: true })).toBeOnTheScreen();
+  });
+
   it('requests permission only on a tap, then opens the limits of the detected subarea', async () => {
     await renderRoute('/regulations');
     expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
