@@ -65,7 +65,7 @@ export function LimitsOverview({
   return (
     <View>
       <Row wrap justify="space-between" style={styles.header}>
-        <Text role="heading" variant="label">
+        <Text role="heading" variant="label" style={styles.title}>
           {t('regulations.limits.overview')}
         </Text>
         <Button
@@ -95,7 +95,8 @@ export function LimitsOverview({
 }
 
 const styles = StyleSheet.create({
-  header: { marginTop: -spacing.sm },
+  header: { marginTop: -spacing.sm, rowGap: 0 },
+  title: { marginVertical: spacing.sm },
   jumpButton: { paddingHorizontal: 0, gap: spacing.xs },
   list: { marginHorizontal: -spacing.lg },
   listContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
