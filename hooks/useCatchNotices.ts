@@ -1,4 +1,10 @@
-import { evaluateCatch, type CatchFields, type Trip, type TripFields } from '@saltchuck/domain';
+import {
+  evaluateCatch,
+  type CatchFields,
+  type IsoDate,
+  type Trip,
+  type TripFields,
+} from '@saltchuck/domain';
 import { useMemo } from 'react';
 
 import { formatCatchNotice, type NoticeMessage } from '@/locales/formatCatchNotice';
@@ -8,10 +14,14 @@ import { useOptionalContent } from './useContent';
 import { useDeferredLogbook } from './useDeferredLogbook';
 import { useUserStore } from './useStores';
 
-/** Evaluates a catch on `trip`. Either can be unsaved. Returns no notices without content. */
+/**
+ * Evaluates a catch on `trip`. Either can be unsaved. Returns no notices without content. Trips after
+ * `lastCountedDate` do not count toward a season limit.
+ */
 export function useCatchNotices(
   catchFields: CatchFields | undefined,
   trip: TripFields,
+  lastCountedDate?: IsoDate,
 ): NoticeMessage[] {
   const content = useOptionalContent();
   const today = useToday();
@@ -29,14 +39,17 @@ export function useCatchNotices(
       updatedAt,
       ...trip,
     };
+    const otherTrips = trips.filter(
+      ({ id, date }) => id !== trip.id && (!lastCountedDate || date <= lastCountedDate),
+    );
     const notices = evaluateCatch({
       content,
       licences,
-      trips: [candidateTrip, ...trips.filter(({ id }) => id !== trip.id)],
+      trips: [candidateTrip, ...otherTrips],
       catches,
       candidateCatch: { updatedAt, ...catchFields },
     });
     const context = { content, speciesId: catchFields.speciesId, tripDate: trip.date, today };
     return notices.map((notice) => formatCatchNotice(notice, context));
-  }, [content, today, userId, licences, trips, catches, catchFields, trip]);
+  }, [content, today, userId, licences, trips, catches, catchFields, trip, lastCountedDate]);
 }

@@ -24,7 +24,7 @@ export function SavedCatchRow({
 }): ReactElement {
   const { t } = useTranslation();
   const { id, photoKey } = catchRecord;
-  const notices = useCatchNotices(catchRecord, trip);
+  const notices = useCatchNotices(catchRecord, trip, trip.date);
   const isPhotoQueued = useUserStore(
     'logbook',
     (state) => photoKey !== undefined && photoKey in state.photoStatusByKey,

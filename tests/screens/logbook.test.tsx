@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
+  buildAggregateLimit,
   buildCatch,
   buildClosure,
   buildContent,
@@ -21,6 +22,26 @@ import { pickChoice } from '../support/pickChoice';
 import { pickDateTime } from '../support/pickDateTime';
 import { advanceTime, enterText, moveAppToForeground, pressControl } from '../support/renderApp';
 import { seedLogbook } from '../support/seedLogbook';
+
+describe('season limit notice on a saved catch', () => {
+  it('is absent from a catch that was kept before the limit was exceeded', async () => {
+    const aprilTrip = buildTrip({ id: buildUuid(2), date: '2026-04-10' });
+    await seedLogbook(
+      [aprilTrip, buildTrip()],
+      [
+        buildCatch({ id: buildUuid(1002), tripId: aprilTrip.id, speciesId: 'chinook' }),
+        buildCatch({ speciesId: 'chinook' }),
+      ],
+    );
+    const aggregateLimits = [buildAggregateLimit({ period: 'season', maxCount: 1 })];
+    await launchApp('/catch-log', { content: buildContent({ aggregateLimits }) });
+
+    await pressControl(/Apr/);
+
+    expect(screen.getAllByRole('button', { name: /Chinook/ })).toHaveLength(2);
+    expect(screen.getAllByText('Over the season limit')).toHaveLength(1);
+  });
+});
 
 describe('trips', () => {
   it('moves the times of a trip and its catches to a new date', async () => {
