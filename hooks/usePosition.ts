@@ -1,13 +1,19 @@
 import {
   locateFix,
+  memoizeByIdentity,
   type AreaDetection,
+  type Content,
   type FishingLocation,
   type PositionFix,
 } from '@saltchuck/domain';
-import { useMemo } from 'react';
 
 import { useOptionalContent } from './useContent';
 import { useDeviceStore } from './useStores';
+
+/** Shares one detection of a fix among all the components that show it. */
+const getFixLocator = memoizeByIdentity((content: Content) =>
+  memoizeByIdentity((fix: PositionFix) => locateFix(content, fix)),
+);
 
 export function usePositionFix(): PositionFix | undefined {
   return useDeviceStore('location', ({ position }) =>
@@ -19,7 +25,7 @@ export function usePositionFix(): PositionFix | undefined {
 export function useAreaDetection(): AreaDetection | undefined {
   const content = useOptionalContent();
   const fix = usePositionFix();
-  return useMemo(() => content && fix && locateFix(content, fix), [content, fix]);
+  return content && fix && getFixLocator(content)(fix);
 }
 
 /** Returns the most likely location, even when the detection is uncertain. */

@@ -24,5 +24,6 @@ export {
   type Position,
   type PositionFix,
 } from './geometry';
+export { memoizeByIdentity } from './memoize';
 export { getSeason, getSeasonRange, seasonSchema, type Season } from './seasons';
 export { normalizeIdentifier, normalizeName, parseDecimal } from './text';
