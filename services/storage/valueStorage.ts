@@ -121,13 +121,10 @@ export function createValueStorage(
 
     async readValues(keyPrefix, schema) {
       const fullKeys = await listKeys(database, scopePrefix + keyPrefix);
-      if (fullKeys.length === 0) return new Map();
       const keys = fullKeys.map((fullKey) => fullKey.slice(scopePrefix.length));
-      // Compiling halves the validation time of a long catch log.
-      const compiledSchema = z.compile(schema);
       const entries = [];
       for (const keyBatch of chunk(keys, KEYS_PER_READ))
-        entries.push(...(await readEntries(keyBatch, compiledSchema)));
+        entries.push(...(await readEntries(keyBatch, schema)));
       return new Map(entries.map(([key, value]) => [key.slice(keyPrefix.length), value]));
     },
 
