@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StaleContentNotice } from '@/components/content/StaleContentNotice';
-import { DeferredUpdates } from '@/components/ui/Deferred';
+import { Deferred, DeferredUpdates } from '@/components/ui/Deferred';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -68,7 +68,9 @@ export function CatchEditor({ initialDraft, isRestored = false }: CatchEditorPro
         <TripHints catchForm={catchForm} />
         <DetailFields catchForm={catchForm} />
         {isEnhancedEditable && <EnhancedFields catchForm={catchForm} />}
-        {isNewTrip && isAreaDetected && <NewTripAreaField catchForm={catchForm} />}
+        <Deferred>
+          {isNewTrip && isAreaDetected && <NewTripAreaField catchForm={catchForm} />}
+        </Deferred>
       </DeferredUpdates>
     </Screen>
   );

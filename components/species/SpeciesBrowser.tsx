@@ -8,6 +8,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SpeciesGroupFilter } from '@/components/content/SpeciesGroupFilter';
+import { Deferred } from '@/components/ui/Deferred';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
 import { SearchField } from '@/components/ui/SearchField';
@@ -17,15 +18,17 @@ import { SpeciesGrid } from './SpeciesGrid';
 
 function GroupedGrids({ results }: { results: SpeciesSearchResult[] }): ReactElement {
   const { t } = useTranslation();
+  const [firstGrid, ...otherGrids] = SPECIES_GROUPS.map((group) => (
+    <SpeciesGrid
+      key={group}
+      title={t(`names.speciesGroups.${group}`)}
+      results={results.filter(({ species }) => species.group === group)}
+    />
+  ));
   return (
     <Column gap="md">
-      {SPECIES_GROUPS.map((group) => (
-        <SpeciesGrid
-          key={group}
-          title={t(`names.speciesGroups.${group}`)}
-          results={results.filter(({ species }) => species.group === group)}
-        />
-      ))}
+      {firstGrid}
+      <Deferred>{otherGrids}</Deferred>
     </Column>
   );
 }
