@@ -1,4 +1,5 @@
 import {
+  findEffectiveLimits,
   findOpenRule,
   getSpeciesSummary,
   type AreaDetection,
@@ -9,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { LocationPicker } from '@/components/content/LocationPicker';
+import { AggregateLimits } from '@/components/regulations/AggregateLimits';
 import { openArea, openClosure } from '@/components/regulations/areaNavigation';
 import { InsideClosureNotices } from '@/components/regulations/InsideClosureNotices';
 import { SpeciesStatusPill } from '@/components/regulations/SpeciesStatusPill';
@@ -37,7 +39,9 @@ interface LimitsRowProps {
 
 function LimitsRow({ speciesId, location, source }: LimitsRowProps): ReactElement {
   const { t } = useTranslation();
-  const summary = getSpeciesSummary(useContent(), { ...location, speciesId, date: useToday() });
+  const content = useContent();
+  const query = { ...location, speciesId, date: useToday() };
+  const summary = getSpeciesSummary(content, query);
   const rule = findOpenRule(summary);
   const locationName = location.subareaId ?? formatLocationNumber(location);
   return (
@@ -49,6 +53,9 @@ function LimitsRow({ speciesId, location, source }: LimitsRowProps): ReactElemen
         </Row>
         {rule && <Text>{formatStatus(rule)}</Text>}
         {rule && rule.terms.notes !== '' && <Text variant="footnote">{rule.terms.notes}</Text>}
+        {rule && (
+          <AggregateLimits limits={findEffectiveLimits(content, query)} location={location} />
+        )}
       </Column>
       <Icon name="chevron-right" size="md" />
     </Touchable>

@@ -1,4 +1,5 @@
 import {
+  buildAggregateLimit,
   buildClosure,
   buildContent,
   buildRectangle,
@@ -118,6 +119,14 @@ describe('Species detail', () => {
     await renderChinook({ content: { ...content, regulations } });
 
     expect(screen.getByText(/Barbless hooks only/)).toBeOnTheScreen();
+  });
+
+  it('shows the combined limit with the species’ own', async () => {
+    const aggregateLimits = [buildAggregateLimit({ label: 'All salmon', maxCount: 4 })];
+
+    await renderChinook({ content: { ...content, aggregateLimits } });
+
+    expect(screen.getByText(/All salmon.*4/)).toBeOnTheScreen();
   });
 
   it('links to the official check for a bivalve', async () => {
