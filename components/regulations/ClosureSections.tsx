@@ -97,7 +97,7 @@ export function ClosureSections({ query }: { query: LocationQuery }): ReactEleme
       <ClosureSection section="closure" closures={closures} query={query} distances={distances}>
         {closures.length === 0 && (
           <ListRow
-            title={t('regulations.closures.none')}
+            title={t('regulations.closures.noFishingClosures')}
             subtitle={t('regulations.nearby.noneText')}
           />
         )}

@@ -41,6 +41,14 @@ describe('Area Detail', () => {
     expectText('Next change Sep 1: 2 a day, min 62 cm');
   });
 
+  it('reports no fishing closures when every closure is a contamination area', async () => {
+    const closures = [buildClosure({ type: 'contamination' })];
+
+    await renderRoute('/area/17', { content: { ...content, closures } });
+
+    expectText('No fishing closures on file');
+  });
+
   it('shows a combined limit while every species is collapsed', async () => {
     await renderRoute('/area/17');
 
