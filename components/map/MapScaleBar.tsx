@@ -49,7 +49,7 @@ export function MapScaleBar({ pointsPerKm, scale }: MapScaleBarProps): ReactElem
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    top: spacing.md,
+    bottom: spacing.md,
     left: spacing.lg,
     padding: spacing.sm,
     paddingTop: spacing.xs,
