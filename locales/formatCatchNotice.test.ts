@@ -54,3 +54,13 @@ it('titles a closure of OTHER_SPECIES_ID as a closure of all species', () => {
 
   expect(title).toBe('Closed to all species at this spot');
 });
+
+it.each([
+  [{ type: 'dailyLimit', ...counts, isWithinPartyLimit: true }, 'Check each angler’s daily limit'],
+  [
+    { type: 'contamination', closures: [], affectedSpeciesIds: [], isSpeciesListed: false },
+    'Contamination closure for other shellfish',
+  ],
+])('does not title %j as a violation', (notice, expectedTitle) => {
+  expect(formatCatchNotice(notice, context).title).toBe(expectedTitle);
+});

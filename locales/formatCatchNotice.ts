@@ -69,14 +69,16 @@ function formatMessage(notice: CatchNotice, context: NoticeContext): Message {
         title: t('partialClosure.title', { species }),
         text: t('partialClosure.text', { closures: formatClosureNames(notice.closures) }),
       };
-    case 'contamination':
+    case 'contamination': {
+      const coverage = notice.isCovered ? 'covered' : 'undecided';
       return {
-        title: t(notice.isCovered ? 'contamination.covered' : 'contamination.undecided'),
+        title: t(`contamination.${notice.isSpeciesListed ? coverage : 'otherSpecies'}`),
         text: t('contamination.text', {
           closures: formatClosureNames(notice.closures),
           species: formatSpeciesList(content, notice.affectedSpeciesIds, 'or'),
         }),
       };
+    }
     case 'retentionProhibited':
       return {
         title: t(`retentionProhibited.${notice.reason}`, { species }),
@@ -84,7 +86,8 @@ function formatMessage(notice: CatchNotice, context: NoticeContext): Message {
       };
     case 'dailyLimit': {
       const textKey = notice.hasSeveralAnglers ? 'dailyLimit.perAnglerText' : 'dailyLimit.text';
-      return { title: t('dailyLimit.title'), text: t(textKey, { ...notice, species, day }) };
+      const titleKey = notice.isWithinPartyLimit ? 'dailyLimit.partyTitle' : 'dailyLimit.title';
+      return { title: t(titleKey), text: t(textKey, { ...notice, species, day }) };
     }
     case 'crossAreaDailyLimit': {
       const areas = formatList(

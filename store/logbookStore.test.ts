@@ -43,6 +43,20 @@ describe('saving', () => {
     expect(catches).toMatchObject([{ speciesId: 'lingcod', lengthCm: 80 }]);
   });
 
+  it('orders catches of the same minute by updatedAt', async () => {
+    await seedLogbook(
+      [buildTrip()],
+      [
+        buildCatch({ notes: 'late', updatedAt: '2026-08-15T16:00:40.000Z' }),
+        buildCatch({ id: buildUuid(1002), notes: 'early', updatedAt: '2026-08-15T16:00:10.000Z' }),
+      ],
+    );
+
+    const { catches } = (await launchLogbook()).getLogbook();
+
+    expect(catches.map(({ notes }) => notes)).toEqual(['late', 'early']);
+  });
+
   it('keeps concurrent saves to one trip, newest first', async () => {
     await seedLogbook([olderTrip]);
     const { getLogbook } = await launchLogbook();

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { SignInRequiredNotice } from '@/components/account/SignInRequiredNotice';
 import { StaleContentNotice } from '@/components/content/StaleContentNotice';
-import { OverdueGuideLogNotice } from '@/components/guide/OverdueGuideLogNotice';
+import { GuideLogNotice } from '@/components/guide/GuideLogNotice';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { QuickActions } from '@/components/home/QuickActions';
 import { HomeLicenceCard } from '@/components/licence/HomeLicenceCard';
@@ -27,7 +27,7 @@ export default function HomeRoute(): ReactElement {
       <QuickActions />
       {isSignedIn && <SignInRequiredNotice />}
       <StaleContentNotice />
-      <AfterLogbookLoad>{isSignedIn && <OverdueGuideLogNotice />}</AfterLogbookLoad>
+      <AfterLogbookLoad>{isSignedIn && <GuideLogNotice />}</AfterLogbookLoad>
       <Deferred>
         <NearbyClosures />
         <AfterLogbookLoad>{isSignedIn && <SurveyBanner />}</AfterLogbookLoad>

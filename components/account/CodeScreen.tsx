@@ -46,6 +46,7 @@ export function CodeScreen({ email }: { email: string }): ReactElement {
   });
 
   function changeCode(enteredCode: string): void {
+    if (verifyAction.status === 'pending') return;
     setCode(enteredCode);
     resendAction.reset();
     if (enteredCode.length === SIGN_IN_CODE_LENGTH) void verifyAction.run(enteredCode);

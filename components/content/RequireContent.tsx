@@ -3,16 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { useOptionalContent } from '@/hooks/useContent';
 import { useDeviceStore } from '@/hooks/useStores';
+
+import { DownloadSkeleton } from './DownloadSkeleton';
 
 const SKELETON_HEIGHTS = [52, 124, 72, 72, 72, 72];
 
 function FirstDownload(): ReactElement {
   const { t } = useTranslation();
   const { refreshStatus, refresh } = useDeviceStore('content', (state) => state);
-  if (refreshStatus !== 'failed') return <Skeleton heights={SKELETON_HEIGHTS} />;
+  if (refreshStatus !== 'failed') return <DownloadSkeleton heights={SKELETON_HEIGHTS} />;
 
   return (
     <EmptyState

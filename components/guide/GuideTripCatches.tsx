@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CatchRow } from '@/components/logbook/CatchRow';
+import { SavedCatchRow } from '@/components/logbook/SavedCatchRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
@@ -30,11 +30,7 @@ export function GuideTripCatches({
           />
         )}
         {catches.map((catchRecord) => (
-          <CatchRow
-            key={catchRecord.id}
-            catchRecord={catchRecord}
-            onPress={isEditable ? () => router.push(`/catch/${catchRecord.id}`) : undefined}
-          />
+          <SavedCatchRow key={catchRecord.id} catchRecord={catchRecord} trip={trip} />
         ))}
         {isEditable && (
           <ListRow

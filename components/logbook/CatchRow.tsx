@@ -8,7 +8,6 @@ import { SpeciesImage } from '@/components/content/SpeciesImage';
 import { Column, Row } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
 import { useOptionalContent } from '@/hooks/useContent';
 import { formatTime } from '@/locales/formatDates';
@@ -31,10 +30,9 @@ interface CatchRowProps {
   catchRecord: Catch;
   /** Replaces the species' picture. */
   picture?: ReactNode;
-  onPress?: () => void;
 }
 
-export function CatchRow({ catchRecord, picture, onPress }: CatchRowProps): ReactElement {
+export function CatchRow({ catchRecord, picture }: CatchRowProps): ReactElement {
   const { t } = useTranslation();
   const content = useOptionalContent();
   const { fontScale } = useWindowDimensions();
@@ -47,7 +45,7 @@ export function CatchRow({ catchRecord, picture, onPress }: CatchRowProps): Reac
     formatTime(time),
   ]);
 
-  const row = (
+  return (
     <Row gap="md" style={styles.row}>
       {picture ?? <SpeciesImage speciesId={speciesId} width={CATCH_PICTURE_WIDTH} />}
       <Row fill wrap gap="xs">
@@ -62,7 +60,6 @@ export function CatchRow({ catchRecord, picture, onPress }: CatchRowProps): Reac
       </Row>
     </Row>
   );
-  return onPress ? <Touchable onPress={() => onPress()}>{row}</Touchable> : row;
 }
 
 const styles = StyleSheet.create({

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DownloadSkeleton } from '@/components/content/DownloadSkeleton';
 import { Notice } from '@/components/ui/Notice';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { useDeviceStore } from '@/hooks/useStores';
 
 const SKELETON_HEIGHTS = [160];
@@ -12,7 +12,7 @@ const SKELETON_HEIGHTS = [160];
 export function MissingContentNotice(): ReactElement {
   const { t } = useTranslation();
   const refreshStatus = useDeviceStore('content', (state) => state.refreshStatus);
-  if (refreshStatus !== 'failed') return <Skeleton heights={SKELETON_HEIGHTS} />;
+  if (refreshStatus !== 'failed') return <DownloadSkeleton heights={SKELETON_HEIGHTS} />;
 
   return (
     <Notice

@@ -89,6 +89,6 @@ test('weather with a partial response', async ({ page }) => {
   });
   await browseWithoutAccount(page);
   await openTab(page, 'Weather');
-  await expect(getVisibleText(page, 'Warnings could not be checked')).toBeVisible();
+  await expect(getVisibleText(page, 'Couldn’t check for new warnings')).toBeVisible();
   await captureScreen(page, 'weather-partial');
 });

@@ -46,7 +46,9 @@ describe('Welcome', () => {
 
     await requestCode('morgan');
 
-    expect(screen.getByText('Enter your full e-mail address, with its @.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Enter your full e-mail address, like name@example.com.'),
+    ).toBeOnTheScreen();
   });
 
   it('reports an unreachable service', async () => {
@@ -103,6 +105,17 @@ describe('Code entry', () => {
     await enterText('Six-digit code', '123456');
 
     expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
+  it('ignores another code while one is being verified', async () => {
+    const { server } = await renderApp('/');
+    await requestCode();
+    server.network = 'stalled';
+    await enterText('Six-digit code', '111111');
+
+    await enterText('Six-digit code', '222222');
+
+    expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('111111');
   });
 
   it('sends a new code after 30 seconds', async () => {

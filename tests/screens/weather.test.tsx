@@ -47,7 +47,7 @@ describe('Weather', () => {
   it('distinguishes unfetched warnings from no warnings', async () => {
     await renderWeather({ response: { warnings: undefined } });
 
-    expect(screen.getByText('Warnings could not be checked')).toBeOnTheScreen();
+    expect(screen.getByText('Couldn’t check for new warnings')).toBeOnTheScreen();
     expect(screen.queryByText('No marine warnings in effect')).toBeNull();
   });
 

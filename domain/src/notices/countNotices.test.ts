@@ -46,6 +46,21 @@ describe('dailyLimit and crossAreaDailyLimit', () => {
     ]);
   });
 
+  it.each([
+    [true, 4, true],
+    [true, 5, false],
+    [false, 4, false],
+  ])(
+    'with 2 anglers, guided %s and count %d, has isWithinPartyLimit %s',
+    (guided, count, expected) => {
+      const notices = getNotices({ trip: { guided, anglers: 2 }, candidate: { count } });
+
+      expect(notices).toMatchObject([
+        { type: 'dailyLimit', limit: 2, isWithinPartyLimit: expected },
+      ]);
+    },
+  );
+
   it('does not count toward a kg limit', () => {
     expect(getNotices({ rows: [{ limitUnit: 'kg' }], candidate: { count: 50 } })).toEqual([]);
   });

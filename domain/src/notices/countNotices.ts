@@ -26,8 +26,14 @@ export function checkDailyLimit(
 
   const areaCount = sumKeptCatches(dayCatches.filter(({ location }) => location.areaId === areaId));
   if (areaCount > strictest.limit) {
-    const hasSeveralAnglers = candidate.trip.anglers > 1;
-    return { type: 'dailyLimit', ...warning, keptCount: areaCount, hasSeveralAnglers };
+    const { anglers, guided } = candidate.trip;
+    return {
+      type: 'dailyLimit',
+      ...warning,
+      keptCount: areaCount,
+      hasSeveralAnglers: anglers > 1,
+      isWithinPartyLimit: guided && areaCount <= anglers * strictest.limit,
+    };
   }
 
   const personalCatches = dayCatches.filter(({ trip }) => !trip.guided);

@@ -32,7 +32,12 @@ export type CatchNotice =
       affectedSpeciesIds: string[];
     }
   | (RuleNotice & { type: 'retentionProhibited'; severity: 'danger'; reason: ProhibitionReason })
-  | (CountWarning & { type: 'dailyLimit'; hasSeveralAnglers: boolean })
+  | (CountWarning & {
+      type: 'dailyLimit';
+      hasSeveralAnglers: boolean;
+      /** True on a guided trip whose anglers' limits together allow `keptCount`. */
+      isWithinPartyLimit: boolean;
+    })
   | (CountWarning & { type: 'crossAreaDailyLimit'; otherAreaIds: string[] })
   | (CountWarning & { type: 'aggregateLimit'; label: string })
   | (CountWarning & { type: 'seasonLimit'; label: string })

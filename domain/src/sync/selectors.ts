@@ -18,6 +18,14 @@ export function selectTrip(entry: TripEntry): Trip | undefined {
   return { ...trip, guideStatus, syncState: getSyncState(entry) };
 }
 
+/** `time` has whole minutes and a pull does not keep the order of entry, so `updatedAt` breaks ties. */
+function compareCatchesNewestFirst(first: Catch, second: Catch): number {
+  return (
+    Date.parse(second.time) - Date.parse(first.time) ||
+    Date.parse(second.updatedAt) - Date.parse(first.updatedAt)
+  );
+}
+
 /** Returns the undeleted catches, newest first, or `undefined` when the trip is not shown. */
 export function selectCatches(entry: TripEntry): Catch[] | undefined {
   if (!findLiveTrip(entry)) return undefined;
@@ -25,7 +33,7 @@ export function selectCatches(entry: TripEntry): Catch[] | undefined {
     .map((record) => record.current)
     .filter(isLive)
     .reverse()
-    .sort((first, second) => Date.parse(second.time) - Date.parse(first.time));
+    .sort(compareCatchesNewestFirst);
 }
 
 /** Returns true when erasing `entry` would lose something that the server does not hold. */

@@ -10,12 +10,28 @@ import { formatRelativeDate } from '@/locales/formatDates';
 
 import { GUIDE_STATUS_STYLES } from './GuideStatusPill';
 
-export function OverdueGuideLogNotice(): ReactNode {
+function openGuideLog(): void {
+  router.push('/guide-log');
+}
+
+/** Home's notice of overdue guide logs, or else of failed submissions. */
+export function GuideLogNotice(): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const { overdueTrips } = useGuideLog();
+  const { overdueTrips, countByStatus } = useGuideLog();
   const [oldestTrip] = overdueTrips;
-  if (!oldestTrip) return null;
+  if (!oldestTrip) {
+    return (
+      countByStatus.failed > 0 && (
+        <Notice
+          {...GUIDE_STATUS_STYLES.failed}
+          title={t('guide.failedNotice.title', { count: countByStatus.failed })}
+          text={t('guide.failedNotice.text')}
+          onPress={openGuideLog}
+        />
+      )
+    );
+  }
 
   const count = overdueTrips.length;
   const date = formatRelativeDate(getGuideDueDate(oldestTrip.date), today);
@@ -24,7 +40,7 @@ export function OverdueGuideLogNotice(): ReactNode {
       {...GUIDE_STATUS_STYLES.overdue}
       title={t('guide.overdueNotice.title', { count })}
       text={t('guide.overdueNotice.text', { count, date })}
-      onPress={() => router.push('/guide-log')}
+      onPress={openGuideLog}
     />
   );
 }
