@@ -48,7 +48,7 @@ export function useCatchForm(initialDraft: CatchDraft, isRestored: boolean): Cat
   const [isDeleted, setIsDeleted] = useState(false);
 
   const context = useCatchFormContext(initialDraft);
-  const [isNewCatch] = useState(context.savedCatch === undefined);
+  const { isNewCatch } = context;
   const form = useForm<CatchDraft>({
     defaultValues: initialDraft,
     resolver: (...parameters) =>

@@ -16,7 +16,12 @@ import type { Point, Size } from '@/components/ui/zoomTransform';
 import { colors, radii, spacing } from '@/constants/theme';
 import { usePositionFix } from '@/hooks/usePosition';
 
-import { LABEL_SIZE, placeLabels, type LabelPlacement, type LabelRequest } from './labelLayout';
+import {
+  LABEL_SIZE,
+  computeLabelLayout,
+  type LabelPlacement,
+  type LabelRequest,
+} from './labelLayout';
 import { getClosureLayer, LAYER_STYLES } from './mapLayers';
 
 interface ClosureLabelsProps {
@@ -54,7 +59,7 @@ export function ClosureLabels({ bounds, closures, mapSize, scale }: ClosureLabel
         ],
       };
     });
-    return placeLabels(requests, fix ? [projectToMap(fix)] : [], mapSize);
+    return computeLabelLayout(requests, fix ? [projectToMap(fix)] : [], mapSize);
   }, [bounds, closures, mapSize, fix]);
 
   return labels.map((label) => (

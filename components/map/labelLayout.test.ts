@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 
-import { LABEL_SIZE, placeLabels, type LabelPlacement, type LabelRequest } from './labelLayout';
+import {
+  LABEL_SIZE,
+  computeLabelLayout,
+  type LabelPlacement,
+  type LabelRequest,
+} from './labelLayout';
 
 const MAP_SIZE = { width: 400, height: 600 };
 
@@ -23,27 +28,27 @@ function doLabelsOverlap(first: LabelPlacement, second: LabelPlacement, scale: n
   );
 }
 
-describe('placeLabels', () => {
+describe('computeLabelLayout', () => {
   it('puts the labels of adjacent shapes on opposite sides', () => {
-    const labels = placeLabels([buildLabel(200, 300), buildLabel(210, 300)], [], MAP_SIZE);
+    const labels = computeLabelLayout([buildLabel(200, 300), buildLabel(210, 300)], [], MAP_SIZE);
 
     expect(labels.map(({ side }) => side)).toEqual(['above', 'below']);
   });
 
   it('puts a label below its shape when an obstacle is above', () => {
-    const labels = placeLabels([buildLabel(200, 300)], [{ x: 200, y: 280 }], MAP_SIZE);
+    const labels = computeLabelLayout([buildLabel(200, 300)], [{ x: 200, y: 280 }], MAP_SIZE);
 
     expect(labels).toMatchObject([{ side: 'below' }]);
   });
 
   it('keeps a label off the shape of a later label', () => {
-    const labels = placeLabels([buildLabel(200, 300), buildLabel(200, 280)], [], MAP_SIZE);
+    const labels = computeLabelLayout([buildLabel(200, 300), buildLabel(200, 280)], [], MAP_SIZE);
 
     expect(labels.map(({ side }) => side)).toEqual(['below', 'above']);
   });
 
   it('sets minScale so that a label is inside the edge of the map', () => {
-    const labels = placeLabels([buildLabel(18, 300)], [], MAP_SIZE);
+    const labels = computeLabelLayout([buildLabel(18, 300)], [], MAP_SIZE);
 
     expect(labels).toMatchObject([{ minScale: 3 }]);
   });
@@ -51,7 +56,7 @@ describe('placeLabels', () => {
   it('omits the third label of identical shapes', () => {
     const labels = [1, 2, 3].map(() => buildLabel(200, 300));
 
-    expect(placeLabels(labels, [], MAP_SIZE)).toHaveLength(2);
+    expect(computeLabelLayout(labels, [], MAP_SIZE)).toHaveLength(2);
   });
 
   it('never overlaps two labels above their minScale', () => {
@@ -61,7 +66,7 @@ describe('placeLabels', () => {
 
     fc.assert(
       fc.property(shapes, zoomFactors, (tuples, zoomFactor) => {
-        const labels = placeLabels(
+        const labels = computeLabelLayout(
           tuples.map((tuple) => buildLabel(...tuple)),
           [],
           MAP_SIZE,

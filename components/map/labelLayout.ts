@@ -57,7 +57,7 @@ function getContainmentScale({ x, y, side }: LabelAnchor, mapSize: Size): number
 }
 
 /** Gives each label the anchor that shows it at the smallest scale. Earlier labels have priority. */
-export function placeLabels<Label extends LabelRequest>(
+export function computeLabelLayout<Label extends LabelRequest>(
   labels: Label[],
   obstacles: Point[],
   mapSize: Size,

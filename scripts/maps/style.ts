@@ -1,3 +1,5 @@
+import { colors } from '@/constants/theme';
+
 /** Width of every map in points. All lengths in the renderer are in points unless named otherwise. */
 export const MAP_WIDTH = 450;
 
@@ -18,5 +20,5 @@ export const COLORS = {
   landText: '#9DB7CC',
   regionText: '#7A9BB5',
   thumbnailLand: '#263B5A',
-  thumbnailAreaFill: '#088A7C',
+  thumbnailAreaFill: colors.mapThumbnailWater,
 } as const;
