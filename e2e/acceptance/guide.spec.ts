@@ -29,9 +29,10 @@ test('acceptance 7: a failed guide submission is retried and then locks the trip
 
   await expect(getVisibleText(page, 'This trip and its catches are read-only.')).toBeVisible();
   await expect(getVisibleText(page, /^Submitted$/)).toBeVisible();
-  await expect(page.getByRole('button', { name: /^(Add|Edit|Remove|Retry|Submit)/ })).toHaveCount(
-    0,
-  );
+  const buttonsExceptCatchRows = page
+    .getByRole('button')
+    .filter({ hasNotText: /\d+ (kept|released)/ });
+  await expect(buttonsExceptCatchRows).toHaveAccessibleName('Back');
   await expect(page.getByRole('textbox')).toHaveCount(0);
   expect(await listReports(dueTrip.id)).toHaveLength(1);
 });

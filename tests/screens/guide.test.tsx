@@ -172,7 +172,10 @@ describe('guided trip', () => {
     await pressControl('Submit log');
 
     expect(screen.getByText('Submitted today, 9:00 a.m.')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /^(Add|Edit|Remove|Submit)/ })).toBeNull();
+    const [backButton, catchRow, ...otherButtons] = screen.getAllByRole('button');
+    expect(backButton).toHaveAccessibleName('Back');
+    expect(catchRow).toHaveTextContent(/1 kept/);
+    expect(otherButtons).toHaveLength(0);
     expect(screen.queryByLabelText('Add licence numbers')).toBeNull();
   });
 });
