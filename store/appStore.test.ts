@@ -3,8 +3,8 @@ import { buildUser } from '@saltchuck/domain/testing';
 import { noop } from 'es-toolkit/function';
 import { Directory, Paths } from 'expo-file-system';
 
-import { BackendError } from '@/services/backend/backendError';
 import { documentFileStore } from '@/services/device/fileStore';
+import { createFailingHandler } from '@/tests/support/createFailingHandler';
 import { launchStores } from '@/tests/support/launchStores';
 
 const user = buildUser();
@@ -23,10 +23,6 @@ async function listUserKeys() {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('users/'));
 }
 
-function createRefusingHandler(reason) {
-  return () => Promise.reject(new BackendError('test', { reason }));
-}
-
 describe('launch', () => {
   it('restores the session while every request is stalled', async () => {
     await launchStores({ user });
@@ -37,7 +33,7 @@ describe('launch', () => {
   });
 
   it('erases the phone when the server reports accountDeleted', async () => {
-    await launchStores({ user, handlers: { getAccount: createRefusingHandler('accountDeleted') } });
+    await launchStores({ user, handlers: { getAccount: createFailingHandler('accountDeleted') } });
 
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
   });
@@ -46,8 +42,8 @@ describe('launch', () => {
     await launchStores({
       user,
       handlers: {
-        getAccount: createRefusingHandler('unauthenticated'),
-        checkAccountDeletion: createRefusingHandler('accountDeleted'),
+        getAccount: createFailingHandler('unauthenticated'),
+        checkAccountDeletion: createFailingHandler('accountDeleted'),
       },
     });
 
@@ -58,7 +54,7 @@ describe('launch', () => {
     const { appStore } = await launchStores({
       user,
       handlers: {
-        getAccount: createRefusingHandler('unauthenticated'),
+        getAccount: createFailingHandler('unauthenticated'),
         checkAccountDeletion: () => ({}),
       },
     });

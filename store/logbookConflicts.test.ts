@@ -1,12 +1,10 @@
 import { buildCatch, buildTrip } from '@saltchuck/domain/testing';
 
-import { launchLogbook } from '@/tests/support/launchLogbook';
-import { seedLogbook } from '@/tests/support/seedLogbook';
-
 import {
   deleteTripOnServer,
   EARLIER,
   LATER,
+  launchSeededLogbook,
   listSpeciesIds,
   NOW,
   readServerCatches,
@@ -18,8 +16,7 @@ let getLogbook;
 let reconnectNetwork;
 
 beforeEach(async () => {
-  await seedLogbook([buildTrip()], [buildCatch({ speciesId: 'chinook', count: 1 })]);
-  ({ getLogbook, reconnectNetwork } = await launchLogbook({ network: 'offline', now: NOW }));
+  ({ getLogbook, reconnectNetwork } = await launchSeededLogbook());
 });
 
 describe('version conflicts', () => {

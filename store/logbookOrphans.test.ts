@@ -2,13 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { buildCatch, buildTrip, buildUuid } from '@saltchuck/domain/testing';
 
 import { launchLogbook } from '@/tests/support/launchLogbook';
-import { seedLogbook } from '@/tests/support/seedLogbook';
 
 import {
   deleteTripOnServer,
   LATER,
+  launchSeededLogbook,
   listSpeciesIds,
-  NOW,
   TRIP_ID,
   writeToServer,
 } from './testing/serverLogbook';
@@ -17,8 +16,7 @@ let getLogbook;
 let reconnectNetwork;
 
 beforeEach(async () => {
-  await seedLogbook([buildTrip()], [buildCatch({ speciesId: 'chinook', count: 1 })]);
-  ({ getLogbook, reconnectNetwork } = await launchLogbook({ network: 'offline', now: NOW }));
+  ({ getLogbook, reconnectNetwork } = await launchSeededLogbook());
 });
 
 describe.each([

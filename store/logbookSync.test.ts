@@ -1,13 +1,12 @@
 import { buildCatch, buildTrip, buildUuid } from '@saltchuck/domain/testing';
 
-import { launchLogbook } from '@/tests/support/launchLogbook';
 import { logbookServer } from '@/tests/support/logbookServer';
-import { seedLogbook } from '@/tests/support/seedLogbook';
 
 import {
   CATCH_ID,
   deleteTripOnServer,
   EARLIER,
+  launchSeededLogbook,
   listSpeciesIds,
   NOW,
   readServerCatches,
@@ -31,8 +30,7 @@ let getLogbook;
 let reconnectNetwork;
 
 beforeEach(async () => {
-  await seedLogbook([buildTrip()], [buildCatch({ speciesId: 'chinook', count: 1 })]);
-  ({ getLogbook, reconnectNetwork } = await launchLogbook({ network: 'offline', now: NOW }));
+  ({ getLogbook, reconnectNetwork } = await launchSeededLogbook());
 });
 
 const saveNewCoho = () =>

@@ -1,5 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { MINUTE_MS } from '@saltchuck/domain';
 import {
   buildAggregateLimit,
@@ -8,20 +6,23 @@ import {
   buildImageUrl,
   buildLicence,
   buildTrip,
-  buildUser,
 } from '@saltchuck/domain/testing';
 import { act, screen } from '@testing-library/react-native';
 import * as Brightness from 'expo-brightness';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState, Platform } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
-import { BackendError } from '@/services/backend/backendError';
-import type { PhoneOptions } from '@/tests/support/launchStores';
-import { pickDateTime } from '@/tests/support/pickDateTime';
+import { createFailingHandler } from '@/tests/support/createFailingHandler';
+import {
+  expectFullLicence,
+  expectTexts,
+  licence,
+  readDeviceStorage,
+  renderSignedIn,
+  submitForm,
+} from '@/tests/support/licenceScreens';
 import {
   advanceTime,
-  enterText,
   moveAppToForeground,
   pressControl,
   renderApp,
@@ -31,127 +32,12 @@ import { seedLogbook } from '@/tests/support/seedLogbook';
 jest.mock('expo-brightness');
 jest.mock('expo-keep-awake');
 
-const licence = buildLicence({ fetchedAt: '2026-08-15T13:12:00.000Z' });
 const nextSeasonLicence = buildLicence({
   id: 'licence-2',
   number: '2750283914',
   validFrom: '2027-04-01',
   validTo: '2028-03-31',
   stampSeason: '2027-28',
-});
-
-function renderSignedIn(url: string, options: PhoneOptions = {}) {
-  return renderApp(url, { user: buildUser(), licences: [licence], ...options });
-}
-
-function renderForm(linkLicence) {
-  return renderSignedIn('/licence', { licences: [], handlers: { linkLicence } });
-}
-
-function createFailingHandler(reason, retryAfterSeconds?) {
-  return () => Promise.reject(new BackendError('test', { reason, retryAfterSeconds }));
-}
-
-async function submitForm(number = '2648109357', surname = 'Reid') {
-  await enterText('Licence number', number);
-  await enterText('Surname', surname);
-  await pickDateTime('Date of birth', '1984-06-12');
-  await pressControl('Add licence');
-}
-
-async function readDeviceStorage() {
-  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
-}
-
-function expectTexts(...texts: (string | RegExp)[]) {
-  for (const text of texts) expect(screen.getByText(text)).toBeOnTheScreen();
-}
-
-function expectFullLicence() {
-  expectTexts('Valid', 'Morgan Reid', '2648 1093 57', 'Apr 1, 2026 – Mar 31, 2027');
-  expect(screen.getByLabelText('2026–27 salmon conservation stamp')).toBeOnTheScreen();
-  expect(screen.UNSAFE_getByType(QRCode).props.value).toBe('VERIFY-2648109357');
-}
-
-describe('add form', () => {
-  it('sends normalized details with the date from the native picker', async () => {
-    const linkLicence = jest.fn(() => licence);
-    await renderForm(linkLicence);
-
-    await submitForm(' 2648-1093 57', ' o’neil ');
-
-    expect(linkLicence).toHaveBeenCalledWith({
-      number: '2648109357',
-      surname: 'o’neil',
-      dateOfBirth: '1984-06-12',
-    });
-  });
-
-  it('opens a native picker that selects the year directly', async () => {
-    await renderForm(() => licence);
-
-    await pressControl(/^Date of birth/);
-
-    if (Platform.OS === 'ios') {
-      expect(screen.UNSAFE_getByProps({ mode: 'date' }).props.display).toBe('spinner');
-    } else {
-      expect(DateTimePickerAndroid.open).toHaveBeenCalledWith(
-        expect.objectContaining({ startOnYearSelection: true }),
-      );
-    }
-  });
-
-  it('is replaced by the added licence', async () => {
-    const { getPathname } = await renderForm(() => licence);
-
-    await submitForm();
-    expectFullLicence();
-    await pressControl('Back');
-
-    expect(getPathname()).toBe('/');
-  });
-
-  it('stores the licence without the date of birth', async () => {
-    await renderForm(() => licence);
-
-    await submitForm();
-
-    expect(await readDeviceStorage()).toContain('2648109357');
-    expect(await readDeviceStorage()).not.toMatch(/1984-06-12|dateOfBirth/);
-  });
-
-  it('shows an error for each empty field', async () => {
-    await renderForm(() => licence);
-
-    await pressControl('Add licence');
-
-    expectTexts(/^Enter the full number/, /^Enter the surname/, 'Choose your date of birth.');
-  });
-
-  it.each([
-    ['licenceNotFound', 'Licence details not found'],
-    ['upstreamUnavailable', 'The licensing service isn’t answering'],
-    ['rateLimited', 'Try again in 10 minutes.'],
-    ['unauthenticated', 'Sign in again to add a licence'],
-    ['unreachable', 'Couldn’t add your licence'],
-  ])('after %s shows "%s", keeps the input and stores nothing', async (reason, expectedText) => {
-    await renderForm(createFailingHandler(reason, 600));
-
-    await submitForm('2648109375');
-
-    expectTexts(expectedText, 'Jun 12, 1984');
-    expect(screen.getByDisplayValue('2648109375')).toBeOnTheScreen();
-    expect(await readDeviceStorage()).not.toMatch(/2648109375|1984-06-12/);
-  });
-
-  it('asks before discarding input', async () => {
-    await renderForm(() => licence);
-    await enterText('Surname', 'Reid');
-
-    await pressControl('Back');
-
-    expectTexts('Discard your changes?');
-  });
 });
 
 describe('states', () => {

@@ -2,16 +2,12 @@ import { buildUser } from '@saltchuck/domain/testing';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { BackendError } from '@/services/backend/backendError';
+import { createFailingHandler } from '@/tests/support/createFailingHandler';
 import { advanceTime, enterText, pressControl, renderApp } from '@/tests/support/renderApp';
 
 async function requestCode(email = 'morgan@example.com') {
   await enterText('E-mail address', email);
   await pressControl('Send code');
-}
-
-function createRefusingHandler(refusal) {
-  return () => Promise.reject(new BackendError('test', refusal));
 }
 
 describe('Welcome', () => {
@@ -60,10 +56,7 @@ describe('Welcome', () => {
   });
 
   it('names the wait after a rate limit', async () => {
-    const requestSignInCode = createRefusingHandler({
-      reason: 'rateLimited',
-      retryAfterSeconds: 250,
-    });
+    const requestSignInCode = createFailingHandler('rateLimited', 250);
     await renderApp('/', { handlers: { requestSignInCode } });
 
     await requestCode();
@@ -99,7 +92,7 @@ describe('Code entry', () => {
     ['codeExpired', 'That code has expired'],
     ['tooManyAttempts', 'Too many tries'],
   ])('explains the reason %s', async (reason, expected) => {
-    await renderApp('/', { handlers: { verifySignInCode: createRefusingHandler({ reason }) } });
+    await renderApp('/', { handlers: { verifySignInCode: createFailingHandler(reason) } });
     await requestCode();
 
     await enterText('Six-digit code', '123456');
