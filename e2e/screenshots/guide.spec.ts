@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { getFisheryDate } from '@saltchuck/domain';
+import { getFisheryDate, isGuideLogOverdue } from '@saltchuck/domain';
 import { buildTrip } from '@saltchuck/domain/testing';
 
 import {
@@ -45,6 +45,16 @@ test('guide log', async ({ page }) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'Submitted');
   await captureScreen(page, 'guide-trip-locked');
+});
+
+test('failed submission on Home', async ({ page }) => {
+  const { user, trips } = await seedGuideAccount();
+  const date = getFisheryDate(new Date());
+  const overdueTrip = trips.find((trip) => isGuideLogOverdue(trip, date));
+  await writeUserDocuments(user.id, { trips: [{ ...overdueTrip, date }] });
+  await signIn(page, user.email);
+  await expect(getVisibleText(page, '1 guide log wasn’t sent')).toBeVisible();
+  await captureScreen(page, 'guide-home-failed');
 });
 
 test('guide certificate', async ({ page }) => {
